@@ -25,3 +25,4 @@ export function shouldRoute(state, lastCall, fix) {
 export function adoptRoute(state, route, fix) {
   return follow(startFollowing(route, fix.at), fix);
 }
+export const headingOf = (state) => state?.heading;

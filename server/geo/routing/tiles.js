@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { RegionError } from '../region/region-error.js';
 import { engineConfig, tileBuilderPath, tilesDirIn } from './engine.js';
 
 const LOG_TAIL_CHARACTERS = 600;
@@ -19,7 +20,7 @@ async function runBuilder(mapPath, tilesDir) {
   const [code, signal] = await once(builder, 'close');
   await rm(configPath);
   if (code === 0) return;
-  throw new Error(
+  throw new RegionError(
     `Could not build routes from ${path.basename(mapPath)} (${signal ?? `exit code ${code}`}). ` +
       'The file may be cut short, unsorted or without roads, or memory may have run out.\n' +
       log.trim().split('\n').at(-1),
@@ -33,17 +34,18 @@ async function runBuilder(mapPath, tilesDir) {
 export async function buildRoutingTiles(mapPath, dir, { onProgress } = {}) {
   const tilesDir = tilesDirIn(dir);
   const buildDir = `${tilesDir}.building`;
-  onProgress?.('Building routes');
+  onProgress?.(0);
   await rm(buildDir, { recursive: true, force: true });
   await mkdir(buildDir, { recursive: true });
   try {
     await runBuilder(mapPath, buildDir);
     const files = await readdir(buildDir, { recursive: true });
     if (!files.some((file) => file.endsWith('.gph'))) {
-      throw new Error(`${path.basename(mapPath)} has no roads to drive on.`);
+      throw new RegionError(`${path.basename(mapPath)} has no roads to drive on.`);
     }
     await rm(tilesDir, { recursive: true, force: true });
     await rename(buildDir, tilesDir);
+    onProgress?.(1);
   } finally {
     await rm(buildDir, { recursive: true, force: true });
   }
