@@ -1,0 +1,7 @@
+// The tile grid, shared by the builder and the browser. Tiles are numbered as on any web map.
+
+export const MIN_TILE_ZOOM = 4;
+export const MAX_TILE_ZOOM = 15;
+
+/** Coordinates inside a tile run from 0 to this. */
+export const TILE_EXTENT = 2048;
