@@ -24,12 +24,12 @@ const ROADS = {
   steps: ['path', 15],
 };
 
-const WATERWAYS = { river: ['river', 8, 12], canal: ['stream', 12], stream: ['stream', 13] };
+const WATERWAYS = { river: ['river', 8, 12], canal: ['stream', 12], stream: ['stream', 14] };
 const RAILWAYS = { rail: ['rail', 10], light_rail: ['rail', 12], narrow_gauge: ['rail', 12] };
 
 const WATER = ['water', 4];
 const WOOD = ['wood', 8];
-const GRASS = ['grass', 12];
+const GRASS = ['grass', 13];
 const PARK = ['park', 10, 14];
 const BUILT_UP = ['town', 8];
 const WORKS = ['works', 11];

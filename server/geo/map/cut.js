@@ -1,12 +1,11 @@
 import { clipPolygon, clipPolyline } from 'lineclip';
 import simplify from 'simplify-js';
 import { boxAround, signedArea } from './geometry.js';
-import { MAX_TILE_ZOOM, TILE_EXTENT } from './grid.js';
+import { MAX_TILE_ZOOM, extentAt } from './grid.js';
 
-// In tile units, of which a screen pixel is two to four; the last zoom is magnified further.
-const TOLERANCE = 1.5;
-const LAST_ZOOM_TOLERANCE = 0.6;
-const MIN_AREA = 250;
+// In tile units, of which a screen pixel is one to four.
+const TOLERANCE = { line: 0.8, area: 1.2 };
+const MIN_AREA = 150;
 const AREA_OVERLAP = 4;
 
 // Each shape as a list of what is left of it inside a box.
@@ -30,28 +29,28 @@ export function cutIntoTiles(feature, onPiece) {
   let source = feature.points;
 
   for (let z = maxZoom; z >= minZoom; z--) {
-    const scale = 2 ** z * TILE_EXTENT;
+    const extent = extentAt(z);
+    const scale = 2 ** z * extent;
     const isLast = z === MAX_TILE_ZOOM;
     if (shape === 'area' && !isLast && Math.abs(signedArea(source)) * scale ** 2 < MIN_AREA) return;
 
-    source = simplified(source, (isLast ? LAST_ZOOM_TOLERANCE : TOLERANCE) / scale);
+    source = simplified(source, TOLERANCE[shape] / scale);
     const points = source.map(([x, y]) => [x * scale, y * scale]);
     const name = z >= nameZoom ? feature.name : '';
     const emit = (x, y, piece) => {
       const local = piece.map((point) => [
-        Math.round(point[0] - x * TILE_EXTENT),
-        Math.round(point[1] - y * TILE_EXTENT),
+        Math.round(point[0] - x * extent),
+        Math.round(point[1] - y * extent),
       ]);
       onPiece(z, x, y, name, local);
     };
 
+    const tileAt = (coordinate) => Math.floor(coordinate / extent);
     // A building stays whole in one tile, since its outline would show a cut.
     if (shape === 'point' || kind === 'building') emit(...points[0].map(tileAt), points);
-    else split(points, boxAround(points).map(tileAt), CLIPPERS[shape], emit);
+    else split(points, boxAround(points).map(tileAt), { extent, clip: CLIPPERS[shape], emit });
   }
 }
-
-const tileAt = (coordinate) => Math.floor(coordinate / TILE_EXTENT);
 
 function simplified(points, tolerance) {
   if (points.length < 3) return points;
@@ -60,7 +59,8 @@ function simplified(points, tolerance) {
 }
 
 // Halving the range keeps a forest of a thousand tiles from being clipped whole a thousand times.
-function split(points, [left, top, right, bottom], clip, emit) {
+function split(points, [left, top, right, bottom], cutter) {
+  const { extent, clip, emit } = cutter;
   if (left === right && top === bottom) return emit(left, top, points);
   const [midX, midY] = [(left + right) >> 1, (top + bottom) >> 1];
   const halves =
@@ -74,7 +74,7 @@ function split(points, [left, top, right, bottom], clip, emit) {
           [left, midY + 1, right, bottom],
         ];
   for (const half of halves) {
-    const box = [half[0], half[1], half[2] + 1, half[3] + 1].map((tile) => tile * TILE_EXTENT);
-    for (const piece of clip(points, box)) split(piece, half, clip, emit);
+    const box = [half[0], half[1], half[2] + 1, half[3] + 1].map((tile) => tile * extent);
+    for (const piece of clip(points, box)) split(piece, half, cutter);
   }
 }
