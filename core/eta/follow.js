@@ -1,28 +1,94 @@
-const metres = (a, b) =>
-  Math.hypot(
-    (a.lat - b.lat) * 111195,
-    (a.lng - b.lng) * 111195 * Math.cos((a.lat * Math.PI) / 180),
-  );
+import { metresBetween } from '../distance.js';
+import { observePace, secondsAtPace, UNKNOWN_PACE } from './pace.js';
+import { findSpot, packPath, startOf } from './path.js';
+import { bearingOf, lengthOf, offsetBetween } from './plane.js';
 
+const ROUTE_EVERY_MS = 60_000;
+const ROUTE_EVERY_METRES = 500;
+
+// A parked phone wanders by about its accuracy, and never less than this.
+const STANDING_METRES = 20;
+const OFF_ROUTE_METRES = 50;
+// The van may have driven on for this long while a route was being found.
+const ROUTING_MS = 10_000;
+const NO_MOVE = { east: 0, north: 0 };
+
+const etaOf = ({ pace, spot }) => Math.round(secondsAtPace(pace, spot));
+const answer = (state) => ({ state, etaSeconds: etaOf(state), offRoute: state.offRoute });
+
+/** The state of a van at the start of a route. It is plain JSON, and never changed in place. */
 export function startFollowing(route, now) {
-  return { points: route.points, seconds: route.seconds, index: 0, offRoute: false, at: now };
+  const path = packPath(route);
+  return {
+    path,
+    spot: startOf(path),
+    spotAt: now,
+    lastMove: null,
+    heading: undefined,
+    offRoute: false,
+    pace: UNKNOWN_PACE,
+  };
 }
 
+/**
+ * Moves the ETA along the route to a fix `{lat, lng, accuracyM, at}`. Only progress lowers it: it
+ * holds while the van stands still or is off the route.
+ *
+ * @returns `{state, etaSeconds, offRoute}`
+ */
 export function follow(state, fix) {
-  const gaps = state.points.map(([lat, lng]) => metres(fix, { lat, lng }));
-  const nearest = Math.min(...gaps);
-  const offRoute = nearest > 150;
-  const index = offRoute ? state.index : gaps.indexOf(nearest);
-  const etaSeconds = Math.round(state.seconds * (1 - index / (state.points.length - 1)));
-  return { state: { ...state, index, offRoute, at: fix.at }, etaSeconds, offRoute };
+  const move = state.lastMove ? offsetBetween(state.lastMove, fix) : NO_MOVE;
+  if (state.lastMove && lengthOf(move) < Math.max(STANDING_METRES, fix.accuracyM ?? 0)) {
+    return answer(state);
+  }
+
+  const seconds = Math.max(0, fix.at - state.spotAt) / 1000;
+  const toleranceMetres = OFF_ROUTE_METRES + (fix.accuracyM ?? 0);
+  const spot = findSpot(state.path, state.spot, fix, { move, seconds, toleranceMetres });
+  const next = {
+    ...state,
+    lastMove: { lat: fix.lat, lng: fix.lng },
+    heading: state.lastMove ? bearingOf(move) : state.heading,
+    offRoute: !spot,
+  };
+  if (!spot) return answer(next);
+
+  // A detour that rejoins the route says nothing about the pace along it.
+  if (!state.offRoute && state.lastMove) {
+    next.pace = observePace(state.pace, {
+      real: seconds,
+      usual: state.spot.secondsLeft - spot.secondsLeft,
+      clear: state.spot.clearSecondsLeft - spot.clearSecondsLeft,
+    });
+  }
+  next.spot = spot;
+  next.spotAt = fix.at;
+  return answer(next);
 }
 
+/**
+ * Whether to ask the engine for a route from this fix: when there is none or the van has left it,
+ * and then at most every 60 s or 500 m since `lastCall` (`{at, lat, lng}` or null).
+ */
 export function shouldRoute(state, lastCall, fix) {
   if (state && !state.offRoute) return false;
-  return !lastCall || fix.at - lastCall.at >= 60_000 || metres(lastCall, fix) > 500;
+  if (!lastCall) return true;
+  return (
+    fix.at - lastCall.at >= ROUTE_EVERY_MS || metresBetween(lastCall, fix) > ROUTE_EVERY_METRES
+  );
 }
 
-export function adoptRoute(state, route, fix) {
-  return follow(startFollowing(route, fix.at), fix);
-}
+/** The van's direction in degrees, if known, so that a new route does not begin with a U-turn. */
 export const headingOf = (state) => state?.heading;
+
+/**
+ * Switches to a new route, keeping what is known of the van's pace. `fix` is the newest one, which
+ * may be further on than the one that the route was asked from.
+ *
+ * @returns `{state, etaSeconds, offRoute}`
+ */
+export function adoptRoute(state, route, fix) {
+  const fresh = startFollowing(route, fix.at - ROUTING_MS);
+  const known = { pace: state?.pace ?? UNKNOWN_PACE, heading: state?.heading };
+  return follow({ ...fresh, ...known }, fix);
+}

@@ -1,48 +1,107 @@
-import polyline from '@mapbox/polyline';
+import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
+import { timeRoute } from '#core/eta/drive-time.js';
 import { createActor, tilesDirIn } from './engine.js';
+import { readRoads, roadsRequest } from './roads.js';
 
 // Engine calls share libuv's four threads with file I/O.
 const CALLS_IN_FLIGHT = 2;
-const CALLS_WAITING = 500;
+const CALLS_WAITING = 2000;
+const REMEMBERED_PAIRS = 50_000;
+
+// Without a cutoff, a point far off the map gets a plausible route from the map's edge.
 const SEARCH_CUTOFF_METRES = 1000;
-const NO_ROUTE_CODES = [154, 170, 171, 442, 443];
+// A moving van may be on any road this near its fix that runs its way.
+const MOVING_RADIUS_METRES = 25;
+// Valhalla's default. Checking that a road leads somewhere is half the cost of a town route.
+const REACHABLE_JUNCTIONS = 50;
 
-const toLocation = ({ lat, lng }) => ({ lat, lon: lng, search_cutoff: SEARCH_CUTOFF_METRES });
+const TOO_FAR = 154;
+const UNCONNECTED = 170;
+const OFF_MAP = 171;
+const NO_PATH = 442;
+const NO_MATCH = [443, 444];
 
+export class RouterBusyError extends Error {
+  name = 'RouterBusyError';
+  message = 'Too many routes are waiting for the engine.';
+}
+
+/** Turns the engine's refusals with these codes into null. Any other error is a fault. */
+const nullOn = (codes) => (error) => {
+  if (codes.includes(error.code)) return null;
+  throw error;
+};
+
+const toLocation = ({ lat, lng }, options) => ({
+  lat,
+  lon: lng,
+  search_cutoff: SEARCH_CUTOFF_METRES,
+  ...options,
+});
+
+/** Routes on the tiles that `buildRoutingTiles` left in a region's folder. */
 export function openRouter(dir) {
   const actor = createActor(tilesDirIn(dir));
-  const limit = pLimit(CALLS_IN_FLIGHT);
+  const engine = pLimit(CALLS_IN_FLIGHT);
+  // Day plans take turns in one of the engine's places, so live trips always have the other.
+  const dayPlanLane = pLimit(1);
 
-  async function call(action, request) {
-    if (limit.pendingCount >= CALLS_WAITING) throw new Error('The routing engine is too busy.');
-    try {
-      return await limit(() => actor[action]({ costing: 'auto', ...request }));
-    } catch (error) {
-      if (NO_ROUTE_CODES.includes(error.code)) return null;
-      throw error;
-    }
+  function search(from, to) {
+    return actor.route({ locations: [from, to], costing: 'auto', directions_type: 'none' });
   }
 
+  async function findLeg(from, to, heading) {
+    const quick = { minimum_reachability: 0 };
+    const moving = heading == null ? {} : { heading, radius: MOVING_RADIUS_METRES };
+    const thorough = { minimum_reachability: REACHABLE_JUNCTIONS };
+    // The nearest road is nearly always fine. If it is a closed yard, the second try looks further.
+    const answer =
+      (await search(toLocation(from, { ...quick, ...moving }), toLocation(to, quick)).catch(
+        nullOn([UNCONNECTED, NO_PATH]),
+      )) ?? (await search(toLocation(from, thorough), toLocation(to, thorough)));
+    return answer.trip.legs[0];
+  }
+
+  async function findRoute(from, to, heading) {
+    const leg = await findLeg(from, to, heading).catch(
+      nullOn([TOO_FAR, UNCONNECTED, OFF_MAP, NO_PATH]),
+    );
+    if (!leg) return null;
+    const answer = await actor
+      .traceAttributes({ costing: 'auto', ...roadsRequest(leg.shape) })
+      .catch(nullOn([OFF_MAP, NO_PATH, ...NO_MATCH]));
+    return timeRoute({ from, to, ...readRoads(leg, answer) });
+  }
+
+  /**
+   * The drive between two `{lat, lng}` points as `timeRoute` describes it, or null when one is off
+   * the map or no road joins them. Rejects when the engine fails or too many calls are waiting.
+   */
   async function route(from, to, { heading } = {}) {
-    const answer = await call('route', {
-      locations: [{ ...toLocation(from), heading: heading ?? undefined }, toLocation(to)],
-      directions_type: 'none',
-    });
-    if (!answer) return null;
-    const [{ shape, summary }] = answer.trip.legs;
-    return {
-      seconds: Math.round(summary.time),
-      metres: Math.round(summary.length * 1000),
-      points: polyline.decode(shape, 6),
-    };
+    if (engine.pendingCount >= CALLS_WAITING) throw new RouterBusyError();
+    return engine(findRoute, from, to, heading);
   }
 
+  const pairs = new LRUCache({
+    max: REMEMBERED_PAIRS,
+    fetchMethod: async (_key, _stale, { context: [from, to] }) =>
+      (await dayPlanLane(route, from, to))?.seconds ?? null,
+  });
+
+  /**
+   * Seconds from each point to each other, null where there is no route. Each pair is a full route,
+   * not the engine's own matrix, so that a planned drive and its live ETA start from the same figure.
+   */
   async function matrix(points) {
     const rows = [];
     for (const from of points) {
-      const row = await Promise.all(points.map((to) => route(from, to)));
-      rows.push(row.map((leg) => leg?.seconds ?? null));
+      const row = [];
+      for (const to of points) {
+        const key = [from.lat, from.lng, to.lat, to.lng].join();
+        row.push(await pairs.fetch(key, { context: [from, to] }));
+      }
+      rows.push(row);
     }
     return rows;
   }

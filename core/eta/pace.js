@@ -1,0 +1,79 @@
+// Pace is real time over predicted time, kept as a logarithm. Town driving swings widely from one
+// minute to the next and says little about the rest of the way, so a pace counts only as far as it
+// has been steady.
+const LAP_SECONDS = 60;
+// A longer halt is a stop for parts or fuel, not traffic.
+const LONGEST_HALT_SECONDS = 120;
+const KEPT_EACH_LAP = 0.92;
+// How far a lap usually strays. It counts as one more lap, so that two that agree prove nothing.
+const USUAL_LAP_SPREAD = 0.4;
+const STANDARD_ERRORS_TO_BELIEVE = 5;
+const WIDEST_PACE = Math.log(2.5);
+// A pace is trusted for this many times as much road as it was seen on. Queues end; a quick
+// driver, or a road that the map underrates, goes on.
+const QUICK_TRUSTED_AHEAD = 3;
+const SLOW_TRUSTED_AHEAD = 1;
+const EASING_SECONDS = 45;
+
+const NO_LAP = { real: 0, usual: 0, clear: 0 };
+
+export const UNKNOWN_PACE = {
+  lap: NO_LAP,
+  laps: 0,
+  sum: 0,
+  sumOfSquares: 0,
+  realSeconds: 0,
+  usualSeconds: 0,
+  clearSeconds: 0,
+  eased: 0,
+};
+
+function closeLap(pace) {
+  const { real, usual, clear } = pace.lap;
+  const sample = Math.max(-WIDEST_PACE, Math.min(WIDEST_PACE, Math.log(real / usual)));
+  return {
+    lap: NO_LAP,
+    laps: pace.laps * KEPT_EACH_LAP + 1,
+    sum: pace.sum * KEPT_EACH_LAP + sample,
+    sumOfSquares: pace.sumOfSquares * KEPT_EACH_LAP + sample ** 2,
+    realSeconds: pace.realSeconds * KEPT_EACH_LAP + real,
+    usualSeconds: pace.usualSeconds * KEPT_EACH_LAP + usual,
+    clearSeconds: pace.clearSeconds * KEPT_EACH_LAP + clear,
+    eased: pace.eased,
+  };
+}
+
+/** The laps' mean once it stands well clear of its own margin of error, and until then zero. */
+function believedPace({ laps, sum, sumOfSquares }) {
+  if (laps <= 1) return 0;
+  const mean = sum / laps;
+  const scatter = sumOfSquares - laps * mean ** 2;
+  const noise = (scatter + USUAL_LAP_SPREAD ** 2) / laps ** 2;
+  const signal = Math.max(0, mean ** 2 - STANDARD_ERRORS_TO_BELIEVE ** 2 * noise);
+  return signal > 0 ? (mean * signal) / (signal + noise) : 0;
+}
+
+/** Takes in a stretch that took `real` seconds, against its `usual` and `clear` road times. */
+export function observePace(pace, { real, usual, clear }) {
+  if (real <= 0 || real - usual > LONGEST_HALT_SECONDS) return pace;
+  const lap = {
+    real: pace.lap.real + real,
+    usual: pace.lap.usual + usual,
+    clear: pace.lap.clear + clear,
+  };
+  const next = lap.real >= LAP_SECONDS ? closeLap({ ...pace, lap }) : { ...pace, lap };
+  next.eased += (believedPace(next) - next.eased) * (1 - Math.exp(-real / EASING_SECONDS));
+  return next;
+}
+
+/** The seconds from a spot to the destination at this pace. */
+export function secondsAtPace(pace, { secondsLeft, clearSecondsLeft }) {
+  const ahead = pace.eased > 0 ? SLOW_TRUSTED_AHEAD : QUICK_TRUSTED_AHEAD;
+  const trusted = Math.min(secondsLeft, ahead * (pace.usualSeconds + pace.lap.usual));
+  const seconds = secondsLeft + trusted * (Math.exp(pace.eased) - 1);
+  // Green lights in town do not make the motorway faster: only a van that has been seen to beat
+  // cruising speed is expected to go on doing so.
+  const beatsCruising = pace.realSeconds < pace.clearSeconds;
+  const floor = clearSecondsLeft * (beatsCruising ? pace.realSeconds / pace.clearSeconds : 1);
+  return Math.max(seconds, floor);
+}
