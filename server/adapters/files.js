@@ -1,0 +1,28 @@
+import { mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
+import { dirname, join, relative } from 'node:path';
+
+export const FILES_FOLDER = 'files';
+
+async function syncFolder(path) {
+  const folder = await open(path);
+  await folder.sync().finally(() => folder.close());
+}
+
+/** Photos and logos. Keys are paths that the server makes, starting with the business's id. */
+export function createFiles(dataDir) {
+  const pathOf = (key) => join(dataDir, FILES_FOLDER, key);
+  return {
+    /** Resolves once the bytes are on disk, so that a row may then point at them. */
+    async write(key, bytes) {
+      const path = pathOf(key);
+      await mkdir(dirname(path), { recursive: true, mode: 0o700 });
+      await writeFile(path, bytes, { flush: true });
+      for (let folder = dirname(path); relative(dataDir, folder); folder = dirname(folder)) {
+        await syncFolder(folder);
+      }
+    },
+    read: (key) => readFile(pathOf(key)),
+    /** Removes a file, or a folder with all that is in it. */
+    remove: (key) => rm(pathOf(key), { recursive: true, force: true }),
+  };
+}

@@ -1,0 +1,13 @@
+import { createLocalBus } from './bus.js';
+import { createFiles } from './files.js';
+import { createMail } from './mail.js';
+import { createPush } from './push.js';
+
+/** Everything outside the process, as the settings choose it. */
+export const createAdapters = async ({ config, keys, log, geo }) => ({
+  geo,
+  bus: createLocalBus(),
+  files: createFiles(config.dataDir),
+  mail: createMail(config, log),
+  push: createPush({ keys, config }),
+});

@@ -1,0 +1,1 @@
+export const createWhatsAppService = () => ({ sendTrackingLink: async () => 'manual' });

@@ -1,0 +1,72 @@
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import rateLimit from '@fastify/rate-limit';
+import websocket from '@fastify/websocket';
+import { serializerCompiler } from 'fastify-type-provider-zod';
+import { check } from '#core/validation.js';
+import { invalid, notFound } from '../errors.js';
+import { languageOf, translator } from '../i18n.js';
+import { handleError } from './error-handler.js';
+import { clientOf } from './client.js';
+
+const REQUESTS_A_MINUTE = 1200;
+const MAX_SOCKET_MESSAGE_BYTES = 2048;
+
+const validatorCompiler =
+  ({ schema }) =>
+  (input) => {
+    const { data, error } = check(schema, input ?? {});
+    return error ? { error: invalid(error.issues) } : { value: data };
+  };
+
+/** Clients send a JSON content type even with no body. */
+function allowEmptyJson(app) {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body ? parseJson(request, body, done) : done(null),
+  );
+}
+
+/** What every route shares: validation, errors, languages, headers and limits. */
+export async function addPlumbing(app, { config }) {
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler((request, reply) => handleError(notFound(), request, reply));
+  allowEmptyJson(app);
+
+  app.decorateRequest('session', null);
+  app.decorateRequest('userId', null);
+  app.decorateRequest('business', null);
+  app.decorateRequest('t', {
+    getter() {
+      return translator(languageOf(this, this.business?.language));
+    },
+  });
+
+  await app.register(helmet, {
+    // Pages replace this policy with their own.
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+    },
+    // Google's key restrictions need the origin; the path, with its token, stays private.
+    referrerPolicy: { policy: 'strict-origin' },
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+    strictTransportSecurity: Boolean(config.publicUrl?.startsWith('https:')) && {
+      includeSubDomains: false,
+    },
+  });
+  // No cookie is ever set, so another origin can do nothing without a token of its own.
+  await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
+  await app.register(rateLimit, {
+    max: REQUESTS_A_MINUTE,
+    timeWindow: '1 minute',
+    keyGenerator: (request) => request.userId ?? clientOf(request),
+  });
+  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  await app.register(multipart);
+  await app.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
+}

@@ -1,0 +1,70 @@
+import { createWriteStream } from 'node:fs';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { MAX_PHOTO_BYTES, MAX_PHOTO_MB } from '#core/job-limits.js';
+import { tidyLine } from '#core/text.js';
+import { issueAt } from '#core/validation.js';
+import { HttpError, invalid, tooLarge } from '../errors.js';
+
+const LIMITS = { fileSize: MAX_PHOTO_BYTES + 1, fieldSize: 16 * 1024, parts: 80 };
+
+/** A problem with one uploaded file, which the message names. */
+export const fileIssue = (upload, reason, limit) =>
+  issueAt(upload.field, reason, { name: upload.name, limit });
+
+/** Saves a file part, stopping at the first byte too many. Gives its size. */
+async function saveFile(part, upload) {
+  let size = 0;
+  async function* withinLimit(chunks) {
+    for await (const chunk of chunks) {
+      size += chunk.length;
+      if (size > MAX_PHOTO_BYTES)
+        throw tooLarge([fileIssue(upload, 'photoTooLarge', MAX_PHOTO_MB)]);
+      yield chunk;
+    }
+  }
+  await pipeline(part.file, withinLimit, createWriteStream(upload.path));
+  return size;
+}
+
+async function readParts(request, folder, { field, maxFiles }) {
+  const fields = new URLSearchParams();
+  const files = [];
+  for await (const part of request.parts({ limits: LIMITS })) {
+    if (part.type === 'field') {
+      fields.append(part.fieldname, typeof part.value === 'string' ? part.value : '');
+      continue;
+    }
+    const name = tidyLine(part.filename ?? '').slice(0, 100);
+    const upload = { field, name, path: join(folder, String(files.length)) };
+    const size = await saveFile(part, upload);
+    // A browser sends an empty, nameless part for a file input left alone.
+    if (part.fieldname !== field || (size === 0 && !name)) continue;
+    if (files.length === maxFiles) throw invalid([fileIssue(upload, 'photoOneTooMany', maxFiles)]);
+    files.push(upload);
+  }
+  return { fields, files };
+}
+
+/**
+ * Reads a multipart body and calls `use({fields, files})`. Files wait on disk, so that memory does
+ * not grow with uploads, and are removed afterwards.
+ */
+export async function withUpload(request, options, use) {
+  if (!request.isMultipart()) throw invalid([]);
+  const folder = await mkdtemp(join(tmpdir(), 'upload-'));
+  try {
+    const upload = await readParts(request, folder, options).catch((error) => {
+      // The rest is discarded unread, since a sender that is cut off never sees the answer.
+      request.raw.unpipe().resume();
+      throw error instanceof HttpError || error.syscall || error.statusCode === 413
+        ? error
+        : invalid([]);
+    });
+    return await use(upload);
+  } finally {
+    await rm(folder, { recursive: true, force: true });
+  }
+}

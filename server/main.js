@@ -1,0 +1,40 @@
+import { mkdir } from 'node:fs/promises';
+import { createAdapters } from './adapters/index.js';
+import { buildApp } from './app.js';
+import { openDatabase } from './db/open.js';
+import { OperatorError } from './errors.js';
+import { openGeo } from './geo/index.js';
+import { loadKeys } from './keys.js';
+import { createLog } from './log.js';
+
+/** Opens the installation in `config.dataDir` and listens. `close` finishes requests, then lets go. */
+export async function startServer(config, { log = createLog(), onProgress } = {}) {
+  await mkdir(config.dataDir, { recursive: true, mode: 0o700 });
+  const keys = await loadKeys(config.dataDir);
+  const db = await openDatabase(config);
+  const geo = await openGeo(config.dataDir, { onProgress });
+  const adapters = await createAdapters({ config, keys, log, geo });
+  const app = await buildApp({ config, db, clock: { now: Date.now }, keys, adapters, log });
+
+  async function close() {
+    await app.close();
+    await adapters.bus.close();
+    await geo.close();
+    await db.destroy();
+  }
+
+  try {
+    await app.listen({
+      port: config.port,
+      host: config.host,
+      listenTextResolver: (address) => `Listening at ${address}`,
+    });
+  } catch (error) {
+    await close();
+    if (error.syscall !== 'listen' && error.syscall !== 'getaddrinfo') throw error;
+    throw new OperatorError(
+      `Cannot listen on ${config.host}:${config.port} (${error.code}). Set PORT or HOST to another.`,
+    );
+  }
+  return { app, url: app.context.links.origin(), close };
+}

@@ -1,0 +1,19 @@
+import { defineConfig } from 'vitest/config';
+
+const patient = {
+  testTimeout: 60_000,
+  hookTimeout: 120_000,
+  expect: { poll: { timeout: 15_000 } },
+};
+
+const project = (name, include, options) => ({ test: { name, include, ...patient, ...options } });
+
+export default defineConfig({
+  test: {
+    projects: [
+      project('core', ['core/**/*.test.js']),
+      project('server', ['{server,test,bench,scripts}/**/*.test.js']),
+      project('e2e', ['e2e/**/*.test.js'], { testTimeout: 180_000 }),
+    ],
+  },
+});
