@@ -18,7 +18,7 @@ const SIDEWAYS_ACCELERATION = 3.5; // m/s²
 const SHORTEST_BEND_METRES = 30;
 
 // Average waits, fitted on real drives. docs/eta.md has the method.
-const SIDE_ROAD_SECONDS = 0.9;
+const SIDE_ROAD_SECONDS = 0.7;
 const SIGNAL_SECONDS = 4;
 const PULL_UP_SECONDS = 8;
 // Valhalla's road density runs from 0 to 15; this is a city's. Country side roads cost next to nothing.

@@ -13,19 +13,19 @@ const REMEMBERED_PAIRS = 50_000;
 const SEARCH_CUTOFF_METRES = 1000;
 // A moving van may be on any road this near its fix that runs its way.
 const MOVING_RADIUS_METRES = 25;
-// Valhalla's default. Checking that a road leads somewhere is half the cost of a town route.
-const REACHABLE_JUNCTIONS = 50;
+// Checking that the nearest road leads somewhere is half the cost of a town route.
+const ANY_REACH = { minimum_reachability: 0 };
+// A house beside a motorway, or above a tunnel, is not reached from it.
+const DOORSTEP_STREET = {
+  search_cutoff: 150,
+  search_filter: { max_road_class: 'trunk', exclude_tunnel: true },
+};
 
 const TOO_FAR = 154;
 const UNCONNECTED = 170;
 const OFF_MAP = 171;
 const NO_PATH = 442;
 const NO_MATCH = [443, 444];
-
-export class RouterBusyError extends Error {
-  name = 'RouterBusyError';
-  message = 'Too many routes are waiting for the engine.';
-}
 
 /** Turns the engine's refusals with these codes into null. Any other error is a fault. */
 const nullOn = (codes) => (error) => {
@@ -51,15 +51,14 @@ export function openRouter(dir) {
     return actor.route({ locations: [from, to], costing: 'auto', directions_type: 'none' });
   }
 
+  /** The first try is quick and choosy about roads, and nearly always enough. */
   async function findLeg(from, to, heading) {
-    const quick = { minimum_reachability: 0 };
     const moving = heading == null ? {} : { heading, radius: MOVING_RADIUS_METRES };
-    const thorough = { minimum_reachability: REACHABLE_JUNCTIONS };
-    // The nearest road is nearly always fine. If it is a closed yard, the second try looks further.
-    const answer =
-      (await search(toLocation(from, { ...quick, ...moving }), toLocation(to, quick)).catch(
-        nullOn([UNCONNECTED, NO_PATH]),
-      )) ?? (await search(toLocation(from, thorough), toLocation(to, thorough)));
+    const firstTry = await search(
+      toLocation(from, { ...ANY_REACH, ...moving }),
+      toLocation(to, { ...ANY_REACH, ...DOORSTEP_STREET }),
+    ).catch(nullOn([UNCONNECTED, OFF_MAP, NO_PATH]));
+    const answer = firstTry ?? (await search(toLocation(from), toLocation(to)));
     return answer.trip.legs[0];
   }
 
@@ -79,7 +78,7 @@ export function openRouter(dir) {
    * the map or no road joins them. Rejects when the engine fails or too many calls are waiting.
    */
   async function route(from, to, { heading } = {}) {
-    if (engine.pendingCount >= CALLS_WAITING) throw new RouterBusyError();
+    if (engine.pendingCount >= CALLS_WAITING) throw new Error('The routing engine is too busy.');
     return engine(findRoute, from, to, heading);
   }
 
