@@ -12,6 +12,7 @@ import * as jobs from './jobs/routes.js';
 import { createJobsService } from './jobs/service.js';
 import { createLimitsService } from './limits/service.js';
 import * as live from './live/routes.js';
+import { createLiveService } from './live/service.js';
 import * as map from './map/routes.js';
 import * as places from './places/routes.js';
 import * as routing from './routing/routes.js';
@@ -29,6 +30,7 @@ export const SERVICES = {
   jobs: createJobsService,
   whatsapp: createWhatsAppService,
   trips: createTripsService,
+  live: createLiveService,
 };
 
 /** Each exports `ownerRoutes`, which need a session, or `publicRoutes`, or both. */

@@ -1,0 +1,63 @@
+import { hasArrived } from '#core/trip/arrival.js';
+import { endingOf } from '#core/trip/ending.js';
+import { advance } from '#core/trip/progress.js';
+import { createGroupCommit } from './group-commit.js';
+import { createNavigator } from './navigation.js';
+import { updateOnce } from './store.js';
+
+/** What happens to every ping, from the socket or by HTTP: filter, arrival, ETA, publish, store, reminder. */
+export function createPipeline(context, { live, endings, reminders }) {
+  const { db, clock, log } = context;
+  const commits = createGroupCommit(context);
+  const navigator = createNavigator(context);
+
+  async function takeRoutedEta(trip, eta) {
+    trip.progress = { ...trip.progress, eta };
+    live.announceProgress(trip);
+    commits.save(trip);
+    await reminders.fireIfDue(trip);
+    if (trip.predictedAt !== null) return;
+    const prediction = { predictedAt: eta.at, predictedSeconds: eta.seconds };
+    await updateOnce(db, trip.id, 'predictedAt', prediction);
+    Object.assign(trip, prediction);
+  }
+
+  /**
+   * Resolves to whether the trip is over, once the ping and all that it caused are stored. Nothing
+   * waits before the viewers are told, so a trip's pings take effect in the order that they came.
+   */
+  async function receive(trip, ping, { isUrgent }) {
+    const now = clock.now();
+    if (endingOf(trip, now)) return true;
+
+    const { progress, fixes, refused } = advance(trip.progress, ping, trip, now);
+    if (refused) log.debug({ tripId: trip.id, refused }, 'Ping ignored');
+    if (progress !== trip.progress) {
+      trip.progress = progress;
+      if (fixes.length) progress.eta = navigator.etaAfterFix(trip);
+      live.announceProgress(trip);
+    }
+    // Even a duplicate waits for a commit: it may be the retry of a ping that was never stored.
+    const stored = commits.save(trip, fixes, { isUrgent });
+
+    if (hasArrived(progress.dwellMs)) {
+      await endings.arriveByDwell(trip);
+    } else {
+      navigator.routeIfDue(trip, takeRoutedEta);
+      await reminders.fireIfDue(trip);
+    }
+    await stored;
+    return trip.endedAt !== null;
+  }
+
+  /** After the destination has moved: the old ETA and arrival timer no longer mean anything. */
+  function restart(trip) {
+    trip.navigation = null;
+    trip.progress = { ...trip.progress, version: trip.progress.version + 1, dwellMs: 0, eta: null };
+    live.announceProgress(trip);
+    commits.save(trip, [], { isUrgent: true });
+    navigator.routeIfDue(trip, takeRoutedEta);
+  }
+
+  return { receive, restart, close: commits.close };
+}
