@@ -1,0 +1,9 @@
+import { registerRootComponent } from 'expo';
+import './src/styles/global.css';
+// The system may wake the app for a position without mounting anything.
+import '@/services/tracking/task';
+import App from '@/app/App';
+import { startCrashReports } from '@/services/crash-reports';
+
+startCrashReports();
+registerRootComponent(App);

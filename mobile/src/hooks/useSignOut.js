@@ -1,0 +1,30 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useTranslation } from 'react-i18next';
+import { signOutEverywhere, signOutHere } from '@/services/account';
+import { ask } from '@/services/dialog';
+import { waitingWrites } from '@/services/session';
+import { useAction } from './useAction';
+
+const WAYS = { here: signOutHere, everywhere: signOutEverywhere };
+
+/** Asks where to sign out, with a warning when that would lose edits that are not sent yet. */
+export function useSignOut() {
+  const { t } = useTranslation();
+
+  const { mutate, isPending } = useAction(async () => {
+    const count = await waitingWrites();
+    const way = await ask({
+      icon: LogOut,
+      title: t('settings:account.signOut'),
+      body: count > 0 ? t('settings:account.unsent', { count }) : undefined,
+      actions: [
+        { label: t('settings:account.here'), value: 'here', variant: 'danger' },
+        { label: t('settings:account.everywhere'), value: 'everywhere', variant: 'danger' },
+        { label: t('common:cancel') },
+      ],
+    });
+    await WAYS[way]?.();
+  });
+
+  return { signOut: () => mutate(), isSigningOut: isPending };
+}

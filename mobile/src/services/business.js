@@ -1,0 +1,27 @@
+import { api, errorCode } from './api';
+import { queryClient } from './query-client';
+
+/** Its data is null for an account that has not set up a business yet. */
+export const businessQuery = {
+  queryKey: ['business'],
+  // Everything else waits for the business, so it stays in the cache however old it is.
+  gcTime: Infinity,
+  async queryFn() {
+    try {
+      return (await api.get('/business')).data;
+    } catch (error) {
+      if (errorCode(error) === 'no_business') return null;
+      throw error;
+    }
+  },
+};
+
+export async function showBusiness(business) {
+  await queryClient.cancelQueries({ queryKey: businessQuery.queryKey });
+  queryClient.setQueryData(businessQuery.queryKey, business);
+}
+
+/** Fields that are left out keep their value. */
+export async function saveBusiness(changes) {
+  await showBusiness((await api.put('/business', changes)).data);
+}

@@ -1,0 +1,27 @@
+import { usePreferences } from '@/stores/preferences';
+import { confirm } from './dialog';
+import { applyDirection, needsRestartFor, restartApp } from './direction';
+import { deviceLanguage, i18n, loadLanguage } from './i18n';
+
+async function speak(language) {
+  loadLanguage(language);
+  applyDirection(language);
+  await i18n.changeLanguage(language);
+}
+
+export async function restoreLanguage() {
+  await usePreferences.persist.rehydrate();
+  await speak(usePreferences.getState().language ?? deviceLanguage());
+}
+
+export async function chooseLanguage(language) {
+  await usePreferences.setState({ language });
+  await speak(language);
+  if (!needsRestartFor(language)) return;
+  const restart = await confirm({
+    title: i18n.t('settings:language.restartTitle'),
+    body: i18n.t('settings:language.restartBody'),
+    confirmLabel: i18n.t('settings:language.restart'),
+  });
+  if (restart) await restartApp();
+}

@@ -1,0 +1,43 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import { removeOldestQuery } from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
+
+const KEEP_MS = 14 * 24 * 60 * 60 * 1000;
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      // Failing, rather than pausing, lets a screen with nothing stored say what is wrong.
+      networkMode: 'always',
+      refetchOnReconnect: true,
+      staleTime: 15_000,
+      gcTime: KEEP_MS,
+      retry: (failures, error) => failures < 1 && !(error.response?.status < 500),
+    },
+    mutations: { networkMode: 'always', gcTime: 0 },
+  },
+});
+
+export const persistOptions = {
+  persister: createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key: 'server-data',
+    retry: removeOldestQuery,
+  }),
+  maxAge: Infinity,
+  buster: Constants.expoConfig.version,
+  dehydrateOptions: {
+    // Unlike the default, this keeps data whose latest refresh failed: that is when it is needed.
+    shouldDehydrateQuery: ({ state, meta }) =>
+      state.data !== undefined &&
+      meta?.persist !== false &&
+      Date.now() - state.dataUpdatedAt < KEEP_MS,
+  },
+};
+
+export async function forgetServerData() {
+  queryClient.clear();
+  await persistOptions.persister.removeClient();
+}
