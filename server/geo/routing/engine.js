@@ -7,6 +7,8 @@ const require = createRequire(import.meta.url);
 
 function requireSupportedPlatform() {
   const platform = `${process.platform}/${process.arch}`;
+  // Otherwise the report looks up the name of every open socket's peer.
+  process.report.excludeNetwork = true;
   const lacksGlibc =
     process.platform === 'linux' && !process.report.getReport().header.glibcVersionRuntime;
   if (PLATFORMS.includes(platform) && !lacksGlibc) return;
@@ -26,7 +28,11 @@ export function tileBuilderPath() {
 
 export const tilesDirIn = (regionDir) => path.resolve(regionDir, 'routing');
 
-/** Valhalla's configuration for a folder of tiles. Its own generator needs Python. */
+/**
+ * Valhalla's configuration for a folder of tiles. Its own generator needs Python, so valhalla.json
+ * holds its defaults, cut down to cars, with less memory reserved, longer traces allowed, and a
+ * search that stops sooner once it has a path (`threshold_delta`).
+ */
 export function engineConfig(tilesDir) {
   const config = structuredClone(require('./valhalla.json'));
   config.mjolnir.tile_dir = tilesDir;
