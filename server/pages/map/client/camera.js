@@ -1,0 +1,55 @@
+import { metresBetween } from '#core/distance.js';
+import { prefersStillness } from './van.js';
+
+const CLOSE_ZOOM = 17;
+const ONE_POINT_ZOOM = 16;
+const PADDING = { top: 84, right: 60, bottom: 60, left: 60 };
+
+// The padding has room for a move of this share of the framed distance, so the view can rest.
+const DRIFT_SHARE = 0.12;
+const MIN_DRIFT_METRES = 20;
+
+/** Keeps the van and the door in view, until the viewer takes the map over. */
+export function createCamera(surface, onFollowingChange) {
+  let isFollowing = true;
+  let framed = null;
+  let wanted = null;
+
+  function frame({ animate }) {
+    if (!isFollowing || !wanted) return;
+    const { points, passing, bottomInset, zoom } = wanted;
+    surface.fit([...points, ...passing], {
+      padding: { ...PADDING, bottom: PADDING.bottom + bottomInset },
+      maxZoom: zoom ?? (points.length > 1 ? CLOSE_ZOOM : ONE_POINT_ZOOM),
+      animate: animate && !prefersStillness(),
+    });
+    framed = wanted;
+  }
+
+  function hasDrifted() {
+    const { points, bottomInset } = framed;
+    if (points.length !== wanted.points.length || bottomInset !== wanted.bottomInset) return true;
+    const allowed = Math.max(
+      MIN_DRIFT_METRES,
+      metresBetween(points[0], points.at(-1)) * DRIFT_SHARE,
+    );
+    return points.some((point, index) => metresBetween(point, wanted.points[index]) > allowed);
+  }
+
+  function setFollowing(value) {
+    isFollowing = value;
+    onFollowingChange(value);
+    frame({ animate: true });
+  }
+
+  return {
+    /** `view` is {points, passing, bottomInset, zoom?}; `passing` points are shown but not waited for. */
+    aim(view) {
+      wanted = view;
+      if (!framed || hasDrifted()) frame({ animate: Boolean(framed) });
+    },
+    reframe: () => frame({ animate: false }),
+    release: () => setFollowing(false),
+    follow: () => setFollowing(true),
+  };
+}
