@@ -1,0 +1,319 @@
+@import '../shared/base.css';
+@import '../map/map.css';
+
+:root {
+  --corner: 40px;
+}
+
+.page,
+main {
+  display: flex;
+  flex-direction: column;
+}
+
+.page {
+  min-height: 100vh;
+  min-height: 100dvh;
+}
+
+main {
+  flex: 1;
+}
+
+.brand {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  padding: max(10px, env(safe-area-inset-top)) 16px 10px;
+  background: var(--primary);
+  color: var(--onPrimary);
+}
+
+.brand .logo {
+  width: 44px;
+  height: 44px;
+  border-radius: 12px;
+}
+
+h1 {
+  font-size: 1.125rem;
+  line-height: 1.25;
+}
+
+/* The map, or after the trip the brand's colour, runs on under the panel's round corners. */
+.stage {
+  position: relative;
+  display: grid;
+  flex: 1;
+  min-height: 300px;
+  margin-bottom: calc(-1 * var(--corner));
+  background: var(--primary);
+}
+
+.stage .map {
+  position: absolute;
+  inset: 0;
+}
+
+.notices {
+  position: absolute;
+  inset: 28px 16px auto;
+  display: grid;
+  justify-items: center;
+  pointer-events: none;
+}
+
+.notice:not(:empty) {
+  margin-bottom: 8px;
+  padding: 8px 16px;
+  border-radius: 16px;
+  background: var(--text);
+  color: #fff;
+  text-align: center;
+  box-shadow: 0 4px 16px rgb(0 0 0 / 25%);
+}
+
+.notice.banner:not(:empty) {
+  padding: 12px 20px;
+  background: var(--accent);
+  color: var(--onAccent);
+  font-weight: 700;
+}
+
+.offline {
+  font-size: 0.875rem;
+}
+
+.outcome {
+  display: none;
+  place-self: center;
+  margin-bottom: var(--corner);
+  padding: 28px;
+  border-radius: 50%;
+  background: var(--onPrimary);
+  color: var(--primary);
+}
+
+.outcome .icon {
+  display: none;
+  width: 56px;
+  height: 56px;
+}
+
+:is([data-phase='arrived'], [data-phase='ended']) .outcome,
+[data-phase='arrived'] .outcome .icon-check,
+[data-phase='ended'] .outcome .icon-flag {
+  display: block;
+}
+
+.panel {
+  position: relative;
+  padding: 24px 24px 0;
+  border-radius: var(--corner) var(--corner) 0 0;
+  background: #fff;
+  box-shadow: 0 -12px 16px -8px rgb(0 0 0 / 16%);
+}
+
+.status {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+  margin-bottom: 4px;
+}
+
+.chip {
+  padding: 3px 12px;
+  border-radius: 999px;
+  font-size: 0.875rem;
+  font-weight: 600;
+}
+
+.moving {
+  background: #dcfce7;
+  color: #166534;
+}
+
+:is([data-phase='stale'], [data-phase='waiting']) .moving {
+  background: var(--ground);
+  color: var(--secondary);
+}
+
+.estimate {
+  background: #fef9c3;
+  color: #854d0e;
+}
+
+.summary {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 8px 12px;
+}
+
+.summary > div {
+  flex: 1 1 9.5rem;
+}
+
+/* One height for minutes and for words, so that the map does not jump between them. */
+h2 {
+  display: flex;
+  align-items: center;
+  min-height: 3.5rem;
+  font-size: 1.5rem;
+  line-height: 1.15;
+}
+
+[data-phase='counting'] h2 {
+  color: var(--primaryInk);
+  font-size: clamp(2.25rem, 12.5vw, 3rem);
+  font-variant-numeric: tabular-nums;
+}
+
+#detail,
+#reminder-hint {
+  color: var(--secondary);
+}
+
+.button {
+  min-height: 48px;
+  padding: 8px 20px;
+  font-size: 1rem;
+}
+
+.call {
+  width: auto;
+}
+
+:is([data-phase='arrived'], [data-phase='ended']) .summary {
+  display: grid;
+  gap: 24px;
+  padding-block: 16px;
+  text-align: center;
+}
+
+:is([data-phase='arrived'], [data-phase='ended']) h2 {
+  justify-content: center;
+  font-size: 2.25rem;
+}
+
+.reminder {
+  margin-top: 16px;
+  padding-top: 14px;
+  border-top: 1px solid var(--divider);
+}
+
+fieldset {
+  display: flex;
+  gap: 8px;
+  min-width: 0;
+  padding: 0;
+  border: 0;
+}
+
+legend {
+  margin-bottom: 8px;
+  padding: 0;
+  font-size: 0.875rem;
+  font-weight: 600;
+}
+
+label {
+  position: relative;
+  display: grid;
+  flex: 1;
+}
+
+label input {
+  position: absolute;
+  width: 100%;
+  height: 100%;
+  opacity: 0;
+  cursor: pointer;
+}
+
+label span {
+  display: grid;
+  place-items: center;
+  min-height: 44px;
+  padding: 4px 8px;
+  border: 1px solid var(--outline);
+  border-radius: 999px;
+  text-align: center;
+}
+
+input:active + span {
+  background: var(--ground);
+}
+
+/* The inner ring shows the choice even when the accent is white. */
+input:checked + span {
+  border-color: var(--accentInk);
+  background: var(--accent);
+  color: var(--onAccent);
+  font-weight: 700;
+  box-shadow: inset 0 0 0 1px var(--accentInk);
+}
+
+input:focus-visible + span {
+  outline: 3px solid var(--accentInk);
+  outline-offset: 2px;
+}
+
+#reminder-error:not(:empty) {
+  margin-top: 8px;
+  color: var(--danger);
+}
+
+#reminder-error,
+#reminder-hint {
+  font-size: 0.875rem;
+}
+
+.delivery {
+  display: grid;
+  align-content: center;
+  min-height: 48px;
+  margin-top: 12px;
+}
+
+#keep-awake {
+  margin-top: 8px;
+}
+
+footer {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: center;
+  padding: 0 16px env(safe-area-inset-bottom);
+  color: var(--secondary);
+  font-size: 0.75rem;
+}
+
+footer a {
+  display: grid;
+  place-items: center;
+  min-height: 44px;
+  padding-inline: 8px;
+  color: inherit;
+}
+
+/* On a wide screen, or a phone on its side, the panel stands beside the map. */
+@media (min-width: 640px) and (orientation: landscape) {
+  :root {
+    --corner: 0px;
+  }
+
+  main {
+    flex-direction: row-reverse;
+  }
+
+  .stage {
+    min-height: 200px;
+  }
+
+  .panel {
+    width: min(400px, 50%);
+    box-shadow: none;
+  }
+}
