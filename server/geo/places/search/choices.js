@@ -1,0 +1,49 @@
+// A choice is a suggestion before it is written out: `{place, number, postcode, before, after}`,
+// or `{place, typed, before}` for a street that the map lacks. Each has a `cost`.
+import { KIND } from '../schema.js';
+import { keyOf } from '../words.js';
+import { COST } from './costs.js';
+
+const MOST_ALIKE = 3;
+
+const textOf = ({ text }, tokens) =>
+  tokens.length > 0 ? text.slice(tokens[0].start, tokens.at(-1).end) : '';
+
+export const joinParts = (parts) => parts.filter(Boolean).join(', ');
+
+/** The addresses to offer on a place that matched: the typed number, or what is near to it. */
+export function choicesAt({ place, match, number }, query, houses) {
+  const postcodes = JSON.parse(place.postcodes);
+  const typedKey = query.tokens.map(({ word }) => word).join('');
+  const typedPostcode = match.namesArea && postcodes.find((code) => typedKey.includes(keyOf(code)));
+  const lead = textOf(query, match.before);
+  const base = {
+    place,
+    cost: match.cost,
+    before: joinParts([query.flat, lead]),
+    // What follows a full address is a country or a slip. Otherwise it is what the map lacks.
+    after: place.town && postcodes.length > 0 ? '' : textOf(query, match.after),
+    postcode: typedPostcode || (postcodes.length === 1 ? postcodes[0] : ''),
+  };
+  if (place.kind !== KIND.street) return [base];
+
+  const at = (house, cost) => ({
+    ...base,
+    number: house.number,
+    postcode: house.postcode || base.postcode,
+    cost: base.cost + cost + (house.postcode === typedPostcode ? 0 : COST.otherPostcode),
+  });
+  if (!number) {
+    const [named] = lead ? houses.find(place, lead) : [];
+    return [named ? { ...at(named, -COST.leftOver), before: query.flat } : base];
+  }
+
+  const found = houses.find(place, number.text).map((house) => at(house, 0));
+  const alike = houses
+    .findAlike(place, number.text)
+    .map((house) => at(house, house.high > house.low ? COST.withinRange : COST.otherSuffix))
+    .sort((a, b) => a.cost - b.cost)
+    .slice(0, MOST_ALIKE);
+  const missing = { ...base, number: number.text, cost: base.cost + COST.missingNumber };
+  return [...(found.length > 0 ? found : [missing]), ...alike];
+}
