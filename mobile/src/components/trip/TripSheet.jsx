@@ -1,0 +1,60 @@
+import Phone from 'lucide-react-native/icons/phone';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import Button from '@/components/ui/Button';
+import IconButton from '@/components/ui/IconButton';
+import Text from '@/components/ui/Text';
+import { call } from '@/services/outreach';
+import EtaHeadline from './EtaHeadline';
+import LinkChip from './LinkChip';
+import ResendButtons from './ResendButtons';
+import { StandingNotices, TroubleNotices } from './TripNotices';
+
+/** The white panel over the map. `actions` come from `useTripActions`. */
+export default function TripSheet({ trip, job, actions, onLayout }) {
+  const { t } = useTranslation();
+  return (
+    <View
+      onLayout={onLayout}
+      className="absolute inset-x-0 bottom-0 max-h-[62%] rounded-t-2xl border border-b-0 border-line bg-white"
+    >
+      <View className="flex-row items-center gap-3 px-4 pb-2 pt-3">
+        <EtaHeadline />
+        <IconButton
+          icon={Phone}
+          label={t('common:call')}
+          variant="soft"
+          onPress={() => call(job.customer.phone)}
+        />
+      </View>
+      <ScrollView>
+        <View className="gap-3 px-4 pb-3">
+          <TroubleNotices onText={() => actions.sendLink('sms')} onShareHere={actions.shareHere} />
+          <View>
+            <Text weight="medium">{[job.unit, job.addressText].filter(Boolean).join(', ')}</Text>
+            {job.accessNotes ? <Text variant="detail">{job.accessNotes}</Text> : null}
+          </View>
+          <LinkChip trip={trip} />
+          <ResendButtons url={trip.url} onSend={actions.sendLink} />
+          <View className="flex-row flex-wrap gap-2">
+            <Button
+              size="small"
+              variant="outline"
+              className="grow"
+              label={t('trip:stop')}
+              onPress={actions.stopSharing}
+            />
+            <Button
+              size="small"
+              variant="danger"
+              className="grow"
+              label={t('trip:cancel')}
+              onPress={actions.cancelTrip}
+            />
+          </View>
+          <StandingNotices trip={trip} />
+        </View>
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+import { openRoute } from '@/services/trip/route';
+
+export const useRoute = () => openRoute;

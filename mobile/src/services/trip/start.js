@@ -1,0 +1,105 @@
+import { restoreTrip, useTrip, useTripActivity } from '@/stores/trip';
+import { i18n } from '../i18n';
+import { refreshJobs, sendWaitingWrites, showServerAction } from '../jobs/sync';
+import { log } from '../log';
+import { navigationRef } from '../navigation';
+import { copy, copyLink } from '../outreach';
+import { errorCode, errorMessage, isUnreachable } from '../request-errors';
+import { toast } from '../toast';
+import { startTracking } from '../tracking/tracker';
+import { obtainAccess } from './permission';
+import { askAboutPin, isPinExact, isPlaced } from './pin';
+import {
+  confirmEndingOther,
+  confirmRetryingTracking,
+  offerUpgrade,
+  offerWithoutSignal,
+} from './refusals';
+import { createTrip } from './server';
+
+/** The job to drive to, or null if the owner backs out. */
+async function settlePin(job) {
+  if (isPinExact(job)) return job;
+  const { pinned, choice } = await askAboutPin(job, {
+    body: isPlaced(job) ? i18n.t('trip:pin.estimate') : job.addressText,
+    alternatives: isPlaced(job) ? [{ label: i18n.t('trip:limit.proceed'), value: job }] : [],
+  });
+  return pinned ?? choice ?? null;
+}
+
+/** The new trip, or null once the owner has been told why there is none. */
+async function obtainTrip(job, messages, endOther = false) {
+  const withoutSignal = async () => {
+    const isRetried = await offerWithoutSignal(job, messages.messageFor('onMyWay', job));
+    return isRetried ? obtainTrip(job, messages, endOther) : null;
+  };
+
+  // The job itself, its pin, or the end of the last trip may still be waiting on this phone.
+  const writes = await sendWaitingWrites(job.id);
+  if (writes === 'unreachable') return withoutSignal();
+  if (writes === 'refused') {
+    toast.error(i18n.t('trip:notStarted'), i18n.t('trip:notSaved'));
+    return null;
+  }
+
+  try {
+    return await createTrip(job.id, { endOther });
+  } catch (error) {
+    if (isUnreachable(error)) return withoutSignal();
+    if (errorCode(error) === 'trip_active') {
+      return (await confirmEndingOther()) ? obtainTrip(job, messages, true) : null;
+    }
+    if (errorCode(error) !== 'plan_limit') throw error;
+    await offerUpgrade();
+    return null;
+  }
+}
+
+/** A link to a van that never appears is worse than none, so a failure here holds the link back. */
+async function insistOnTracking(trip) {
+  while (!(await startTracking())) {
+    if (useTrip.getState().trip?.id !== trip.id) return false;
+    if (!(await confirmRetryingTracking())) {
+      navigationRef.navigate('LiveTrip');
+      return false;
+    }
+  }
+  return true;
+}
+
+async function handOverLink(job, { url, delivery }, messages) {
+  if (delivery === 'whatsapp') {
+    const isCopied = await copy(url);
+    return toast.success(i18n.t('trip:link.sent'), isCopied && i18n.t('common:linkCopied'));
+  }
+  await copyLink(url);
+  // Not awaited: a share sheet can stay open for as long as the owner likes.
+  messages.sendMessage('trackingLink', job, { url });
+}
+
+async function runStart(tapped, messages) {
+  await restoreTrip();
+  if (useTrip.getState().trip?.jobId === tapped.id) return navigationRef.navigate('LiveTrip');
+  if (!(await obtainAccess())) return;
+  const job = await settlePin(tapped);
+  const trip = job && (await obtainTrip(job, messages));
+  if (!trip) return;
+  showServerAction(job.id, 'start');
+  // Android refuses to start tracking once the share sheet has put the app behind.
+  if (await insistOnTracking(trip)) await handOverLink(job, trip, messages);
+}
+
+/** Everything behind the Start button. `messages` comes from `useCustomerMessage`. */
+export async function startTrip(job, messages) {
+  if (useTripActivity.getState().startingJobId) return;
+  useTripActivity.setState({ startingJobId: job.id });
+  try {
+    await runStart(job, messages);
+  } catch (error) {
+    log.warn('Start failed', errorCode(error) ?? error.message);
+    toast.error(i18n.t('trip:notStarted'), errorMessage(error));
+    refreshJobs();
+  } finally {
+    useTripActivity.setState({ startingJobId: null });
+  }
+}
