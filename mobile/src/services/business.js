@@ -21,7 +21,15 @@ export async function showBusiness(business) {
   queryClient.setQueryData(businessQuery.queryKey, business);
 }
 
-/** Fields that are left out keep their value. */
-export async function saveBusiness(changes) {
-  await showBusiness((await api.put('/business', changes)).data);
-}
+/** Fields that are left out keep their value. Resolves to the business. */
+export const sendBusiness = async (changes) => (await api.put('/business', changes)).data;
+
+export const saveBusiness = async (changes) => showBusiness(await sendBusiness(changes));
+
+/** Phones cannot list or name countries and time zones themselves. */
+export const choicesQuery = (language) => ({
+  queryKey: ['choices', language],
+  queryFn: async () => (await api.get('/choices', { anonymous: true })).data,
+  staleTime: Infinity,
+  meta: { persist: false },
+});

@@ -5,7 +5,7 @@ export const colors = {
   night: '#181818',
   black: '#000000',
   white: '#FFFFFF',
-  page: '#F9FAFB',
+  page: '#F3F4F6',
   soft: '#F3F4F6',
   line: '#E5E7EB',
   outline: '#6B7280',

@@ -41,6 +41,7 @@ export default function AddressField({ value, onChange, hint, allowTyped = false
         value={text}
         onChangeText={type}
         onFocus={() => setSearching(true)}
+        maxLength={200}
         autoComplete="off"
         autoCorrect={false}
       />

@@ -32,7 +32,7 @@ export default function AddressSuggestions({ text, onPick, onKeepTyped }) {
   const region = useRegion().data;
 
   return (
-    <View className="overflow-hidden rounded-[14px] border border-line bg-white">
+    <View className="overflow-hidden rounded-2xl border border-line bg-white">
       {(isPending || places?.length === 0) && (
         <Text variant="detail" aria-live="polite" className="p-4">
           {isPending ? t('common:loading') : t('common:address.none')}

@@ -4,7 +4,7 @@ import Text from './Text';
 
 const VARIANTS = {
   primary: { box: 'border-black bg-black', tone: 'white' },
-  secondary: { box: 'border-line bg-soft', tone: 'ink' },
+  secondary: { box: 'border-line bg-line', tone: 'ink' },
   outline: { box: 'border-outline bg-white', tone: 'ink' },
   danger: { box: 'border-dangerSoft bg-dangerSoft', tone: 'danger' },
   ghost: { box: 'border-transparent', tone: 'link' },

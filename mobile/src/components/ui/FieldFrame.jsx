@@ -3,7 +3,7 @@ import Text from './Text';
 
 /** The classes of the box that every kind of field draws around its value. */
 export const fieldBox = (error) =>
-  `min-h-[52px] rounded-[14px] border bg-white px-4 py-3 ${error ? 'border-danger' : 'border-outline'}`;
+  `min-h-[52px] rounded-2xl border bg-white px-4 py-3 ${error ? 'border-danger' : 'border-outline'}`;
 
 /** A field's label above it, and its error or hint beneath. */
 export default function FieldFrame({ label, hint, error, counter, className = '', children }) {

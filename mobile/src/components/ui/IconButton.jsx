@@ -5,7 +5,7 @@ import DirectionalIcon from './DirectionalIcon';
 const VARIANTS = {
   plain: { box: '', color: colors.ink },
   onDark: { box: '', color: colors.white },
-  soft: { box: 'border border-line bg-soft', color: colors.ink },
+  soft: { box: 'bg-line', color: colors.ink },
   solid: { box: 'bg-black', color: colors.white },
 };
 
