@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { JOB_LIMITS } from '@core/job-limits';
+import Button from '@/components/ui/Button';
+import FormField from '@/components/ui/FormField';
+import Notice from '@/components/ui/Notice';
+import Screen from '@/components/ui/Screen';
+import { useJobForm } from '@/hooks/useJobForm';
+import CustomerFields from './CustomerFields';
+import PlaceFields from './PlaceFields';
+import WhenFields from './WhenFields';
+
+export default function JobForm({ start, editedJob, refused }) {
+  const { t } = useTranslation();
+  const { form, jobId, wasBooked, submit } = useJobForm({ start, editedJob, refused });
+
+  return (
+    <Screen
+      surface="white"
+      title={editedJob || refused ? t('jobs:editor.editTitle') : t('jobs:add')}
+      footer={
+        <Button label={t('common:save')} busy={form.formState.isSubmitting} onPress={submit} />
+      }
+    >
+      {refused && (
+        <Notice tone="danger" title={t('common:notSaved')}>
+          {refused.error.message}
+        </Notice>
+      )}
+      <CustomerFields form={form} findsRepeats={!start.customer} />
+      <PlaceFields form={form} />
+      <FormField
+        multiline
+        control={form.control}
+        name="request"
+        label={t('jobs:editor.request')}
+        counter={JOB_LIMITS.request}
+      />
+      <WhenFields
+        form={form}
+        job={editedJob ?? { id: jobId, preferredDays: [] }}
+        mayWait={!wasBooked}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import ChoiceChip from '@/components/ui/ChoiceChip';
+import Text from '@/components/ui/Text';
+import { useFormat } from '@/hooks/useFormat';
+import { useFreeWindows } from '@/hooks/useScheduling';
+
+/** The free windows on `slot`'s day, above that day's other jobs. */
+export default function WindowChoices({ job, slot, onChange }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { windows, dayJobs, isLoading } = useFreeWindows(job, slot.scheduledDate);
+  const others = dayJobs.filter(({ id }) => id !== job.id);
+
+  return (
+    <View className="gap-2">
+      <Text variant="overline">{t('jobs:schedule.freeWindows')}</Text>
+      {windows.length === 0 ? (
+        <Text tone="muted">{isLoading ? t('common:loading') : t('jobs:schedule.full')}</Text>
+      ) : (
+        <View
+          role="radiogroup"
+          aria-label={t('jobs:schedule.freeWindows')}
+          className="flex-row flex-wrap gap-2"
+        >
+          {windows.map((window) => (
+            <ChoiceChip
+              key={window.windowStart}
+              label={format.window(window.windowStart, window.windowEnd)}
+              selected={
+                window.windowStart === slot.windowStart && window.windowEnd === slot.windowEnd
+              }
+              onPress={() => onChange(window)}
+              className="!px-3"
+            />
+          ))}
+        </View>
+      )}
+      {others.length > 0 && (
+        <View className="mt-1 gap-1 rounded-xl bg-soft px-3 py-2">
+          {others.map((other) => (
+            <View key={other.id} className="flex-row gap-3">
+              <Text variant="detail" tone="ink" weight="medium">
+                {format.window(other.windowStart, other.windowEnd)}
+              </Text>
+              <Text variant="detail" numberOfLines={1} className="shrink">
+                {other.customer.name}
+              </Text>
+            </View>
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}

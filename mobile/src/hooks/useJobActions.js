@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash';
+import UserX from 'lucide-react-native/icons/user-x';
+import { useTranslation } from 'react-i18next';
+import { isolate } from '@core/format';
+import { eraseCustomerOf } from '@/services/customers';
+import { confirm } from '@/services/dialog';
+import { errorMessage } from '@/services/request-errors';
+import { toast } from '@/services/toast';
+import { useAction } from './useAction';
+import { useCustomerMessage } from './useCustomerMessage';
+import { useJobWrites } from './useJobWrites';
+
+/** The steps on Job Detail that cannot be taken back. Each asks first. */
+export function useJobActions(job) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { act, deleteJob } = useJobWrites();
+  const { offerMessage } = useCustomerMessage();
+
+  const erasing = useAction(eraseCustomerOf, {
+    onSuccess() {
+      toast.success(t('jobs:ask.erased'));
+      // The screens beneath may show this customer's other jobs.
+      navigation.popToTop();
+    },
+    onError: (error) => toast.error(t('jobs:ask.notErased'), errorMessage(error)),
+  });
+
+  const isSure = (question) =>
+    confirm({ body: t('jobs:ask.final'), destructive: true, ...question });
+  const cancelLabel = t('jobs:ask.keep');
+
+  async function decline() {
+    const question = { title: t('jobs:ask.decline'), confirmLabel: t('jobs:action.decline') };
+    if (!(await isSure({ ...question, cancelLabel }))) return;
+    if (await act(job, 'decline')) offerMessage('declined', job);
+  }
+
+  async function cancel() {
+    const question = { title: t('jobs:ask.cancel'), confirmLabel: t('status:action.cancel') };
+    if (!(await isSure({ ...question, cancelLabel }))) return;
+    if (await act(job, 'cancel')) offerMessage('cancelled', job);
+  }
+
+  async function remove() {
+    const isConfirmed = await isSure({
+      icon: Trash,
+      title: t('jobs:ask.delete'),
+      body: t('jobs:ask.deleteBody'),
+      confirmLabel: t('common:delete'),
+      cancelLabel,
+    });
+    if (isConfirmed && (await deleteJob(job))) navigation.goBack();
+  }
+
+  async function erase() {
+    const isConfirmed = await isSure({
+      icon: UserX,
+      title: t('jobs:ask.erase', { name: isolate(job.customer.name) }),
+      body: t('jobs:ask.eraseBody'),
+      confirmLabel: t('jobs:action.erase'),
+    });
+    if (isConfirmed) erasing.mutate(job);
+  }
+
+  return { decline, cancel, remove, erase, isErasing: erasing.isPending };
+}
