@@ -2,9 +2,11 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { businessQuery } from '@/services/business';
+import { i18n } from '@/services/i18n';
 import { engine, jobsQuery, refreshJobs } from '@/services/jobs/sync';
 import { onLive, startLive, wakeLive } from '@/services/live';
 import { queryClient } from '@/services/query-client';
+import { toast } from '@/services/toast';
 import { useConnection } from '@/stores/connection';
 
 const refreshBusiness = () => queryClient.invalidateQueries({ queryKey: businessQuery.queryKey });
@@ -19,6 +21,13 @@ function comeBack() {
   catchUp();
 }
 
+// Today explains a refusal, but the owner may be on another screen.
+function announceRefusal({ refused }, before) {
+  if (before.isOpen && refused.length > before.refused.length) {
+    toast.error(i18n.t('common:notSaved'), refused.at(-1).error.message);
+  }
+}
+
 function startSync() {
   const appState = AppState.addEventListener('change', (state) => {
     if (state === 'active') comeBack();
@@ -28,6 +37,7 @@ function startSync() {
   const stops = [
     () => appState.remove(),
     useConnection.subscribe(({ offline }, before) => before.offline && !offline && comeBack()),
+    engine.outbox.store.subscribe(announceRefusal),
     onLive('ready', catchUp),
     onLive('ready', refreshBusiness),
     onLive('jobs', refreshJobs),

@@ -1,0 +1,55 @@
+import Check from 'lucide-react-native/icons/check';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Play from 'lucide-react-native/icons/play';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { actionsFor } from '@core/job-status';
+import Button from '@/components/ui/Button';
+import IconButton from '@/components/ui/IconButton';
+
+const MAIN_ACTIONS = {
+  start: { key: 'status:action.start', icon: Play },
+  arrive: { key: 'status:action.arrive', icon: MapPinCheck },
+  complete: { key: 'status:action.complete', icon: Check },
+};
+
+const GLOVE_SIZED = { minHeight: 56 };
+
+/** An open job's next step, and Route. They wrap under each other when the text is large. */
+export default function JobActions({ job, isNext, isStarting, run }) {
+  const { t } = useTranslation();
+  const [action] = actionsFor(job.status);
+  const { key, icon } = MAIN_ACTIONS[action];
+  const sizing = isNext ? { size: 'large' } : { style: GLOVE_SIZED };
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        {...sizing}
+        label={t(key)}
+        icon={icon}
+        variant={isNext ? 'primary' : 'outline'}
+        busy={isStarting}
+        className="max-w-full grow-[4]"
+        onPress={() => run(action, job)}
+      />
+      <Button
+        {...sizing}
+        label={t('status:action.route')}
+        icon={Navigation}
+        variant="secondary"
+        className="max-w-full grow"
+        onPress={() => run('route', job)}
+      />
+      {!isNext && (
+        <IconButton
+          icon={Ellipsis}
+          label={t('today:more')}
+          className="-me-2 self-center"
+          onPress={() => run('menu', job)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,27 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
+import Text from '@/components/ui/Text';
+import Fact from './Fact';
+
+const LONGEST_FORECAST_MINUTES = 60;
+
+export default function LateWarning({ minutes, onPress }) {
+  const { t } = useTranslation();
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      className="min-h-[44px] flex-row flex-wrap items-center justify-between gap-x-3 rounded-xl bg-dangerSoft px-3 py-2 active:opacity-70"
+    >
+      <Fact icon={AlarmClock} tone="danger" weight="semibold" className="max-w-full">
+        {minutes > LONGEST_FORECAST_MINUTES
+          ? t('today:late.overAnHour')
+          : t('today:late.forecast', { minutes })}
+      </Fact>
+      <Text variant="detail" tone="danger" className="max-w-full underline">
+        {t('today:late.action')}
+      </Text>
+    </Pressable>
+  );
+}

@@ -1,0 +1,61 @@
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import Button from '@/components/ui/Button';
+import Card from '@/components/ui/Card';
+import Text from '@/components/ui/Text';
+import { useFormat } from '@/hooks/useFormat';
+import JobSummary from './JobSummary';
+
+const PAGE = 5;
+
+const CHOICES = [
+  { command: 'complete', key: 'status:action.complete', variant: 'outline' },
+  { command: 'reschedule', key: 'today:reschedule', variant: 'secondary' },
+  { command: 'cancel', key: 'status:action.cancel', variant: 'danger' },
+];
+
+function UnfinishedJob({ job, run }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Card testID="unfinished-row">
+      <Pressable role="button" className="active:opacity-60" onPress={() => run('open', job)}>
+        <JobSummary job={job} when={format.day(job.scheduledDate)} />
+      </Pressable>
+      <View className="flex-row flex-wrap gap-2">
+        {CHOICES.map(({ command, key, variant }) => (
+          <Button
+            key={command}
+            label={t(key)}
+            variant={variant}
+            size="small"
+            className="max-w-full grow"
+            onPress={() => run(command, job)}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+/** Open jobs from earlier days, the latest first. */
+function UnfinishedJobs({ jobs, run, onLayout }) {
+  const { t } = useTranslation();
+  const [limit, setLimit] = useState(PAGE);
+  return (
+    <View className="gap-2" onLayout={onLayout}>
+      <Text role="heading" variant="section">
+        {t('today:unfinished.title')}
+      </Text>
+      {jobs.slice(0, limit).map((job) => (
+        <UnfinishedJob key={job.id} job={job} run={run} />
+      ))}
+      {jobs.length > limit && (
+        <Button label={t('today:more')} variant="ghost" onPress={() => setLimit(limit + PAGE)} />
+      )}
+    </View>
+  );
+}
+
+export default memo(UnfinishedJobs);

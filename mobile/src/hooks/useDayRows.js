@@ -1,0 +1,47 @@
+import { startTransition, useEffect, useMemo, useState } from 'react';
+import { isOpen } from '@core/job-status';
+
+// More finished jobs than this would push the next one's buttons off a small screen.
+const MOST_FINISHED_SHOWN = 2;
+// Dragging needs every row mounted, so a long day is mounted a few rows at a time.
+const FIRST_ROWS = 4;
+const MORE_ROWS = 3;
+const MORE_AFTER_MS = 50;
+
+const withStatus = (jobs, status) => jobs.find((job) => job.status === status);
+
+/** The job being driven to or worked on, or else the first that waits. */
+const nextJobOf = (jobs) =>
+  withStatus(jobs, 'en_route') ?? withStatus(jobs, 'arrived') ?? withStatus(jobs, 'scheduled');
+
+function useGrowingLimit(total) {
+  const [limit, setLimit] = useState(FIRST_ROWS);
+  const isShort = limit <= total;
+  useEffect(() => {
+    if (!isShort) return undefined;
+    const grow = () => startTransition(() => setLimit(limit + MORE_ROWS));
+    const timer = setTimeout(grow, MORE_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [limit, isShort]);
+  return limit;
+}
+
+/** The rows of Today's list. `foldable` counts the finished jobs that lead it, if they are many. */
+export function useDayRows(jobs, stops, isUnfolded) {
+  const limit = useGrowingLimit(jobs.length);
+
+  return useMemo(() => {
+    const firstOpen = jobs.findIndex((job) => isOpen(job.status));
+    const finished = firstOpen < 0 ? jobs.length : firstOpen;
+    const foldable = finished > MOST_FINISHED_SHOWN ? finished : 0;
+    const next = nextJobOf(jobs);
+    const start = isUnfolded ? 0 : foldable;
+    const rows = jobs.slice(start, start + limit).map((job) => {
+      const { driveSeconds = null, lateMinutes = 0 } = (isOpen(job.status) && stops[job.id]) || {};
+      const hasDrive = driveSeconds > 0 && job.status === 'scheduled';
+      const driveMinutes = hasDrive ? Math.ceil(driveSeconds / 60) : null;
+      return { id: job.id, job, isNext: job === next, driveMinutes, lateMinutes };
+    });
+    return { rows, foldable };
+  }, [jobs, stops, isUnfolded, limit]);
+}
