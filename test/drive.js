@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 import { SECOND } from '#core/calendar-days.js';
 import { ok } from './client.js';
-import { findRoute, pointsEvery } from './route-points.js';
+import { addressesFarFrom, findRoute, pointsEvery } from './route-points.js';
 
 const PING_SECONDS = 10;
 const ROUTING_WAIT_MS = 20 * SECOND;
@@ -16,13 +16,19 @@ export function pingAt({ lat, lng }, now) {
   return { lat, lng, accuracyM: 10, speedMps: null, at, sentAt: at };
 }
 
+/** An address that long drives lead to. */
+export async function edgeOfTown({ places, region }) {
+  const [{ text, placeId, lat, lng }] = await addressesFarFrom(places, region.center);
+  return { addressText: text, placeId, lat, lng };
+}
+
 /**
  * Starts a trip on a test server, and gives a van that drives its real route of about `minutes`.
  * Nothing is sent yet. The owner and the job are made unless given.
  */
 export async function startDrive(server, { owner: givenOwner, job: givenJob, minutes = 12 } = {}) {
   const owner = givenOwner ?? (await server.newOwner());
-  const job = givenJob ?? (await owner.addJob());
+  const job = givenJob ?? (await owner.addJob(await edgeOfTown(server.adapters.geo)));
   const route = await findRoute(server.adapters.geo, job, minutes * 60);
   const points = pointsEvery(route, PING_SECONDS);
   const trip = await startTrip(owner, job);

@@ -24,9 +24,23 @@ export function pointsAlong(route, metres) {
 export const pointsEvery = (route, seconds) =>
   pointsAlong(route, (route.metres / route.seconds) * seconds);
 
-/** The route to `destination` that takes closest to `seconds`, from one of `count` real addresses. */
-export async function findRoute({ places, router }, destination, seconds, count = 20) {
-  const starts = await places.sample(count, 1000);
+const TRIED_STARTS = 16;
+
+/** Real addresses, the furthest from `point` first. */
+export async function addressesFarFrom(places, point) {
+  const addresses = await places.sample(300, 1000);
+  return addresses.sort((a, b) => metresBetween(b, point) - metresBetween(a, point));
+}
+
+/** The route from a real address to `destination` that takes closest to `seconds`. */
+export async function findRoute({ places, router }, destination, seconds) {
+  const addresses = await addressesFarFrom(places, destination);
+  const furthest = metresBetween(addresses[0], destination);
+  const starts = Array.from({ length: TRIED_STARTS }, (_, index) =>
+    addresses.findLast(
+      (address) => metresBetween(address, destination) >= furthest * ((index + 1) / TRIED_STARTS),
+    ),
+  );
   const routes = await Promise.all(starts.map((start) => router.route(start, destination)));
   const miss = (route) => Math.abs(route.seconds - seconds);
   return routes.filter(Boolean).sort((a, b) => miss(a) - miss(b))[0];

@@ -9,7 +9,7 @@ const SHORTEST_PACE_MS = 5 * SECOND;
 /** A smaller step back may be two requests that crossed, and the clock soon makes it up. */
 const CLEAR_STEP_BACK_MS = 30 * SECOND;
 const LONGEST_DOUBT_MS = 30 * SECOND;
-const FIXES_MOVING_ON = 3;
+const STEPS_AWAY = 2;
 const ONE_STEP_MS = 10 * SECOND;
 const DRIFT_METRES = 15;
 
@@ -57,6 +57,11 @@ function isPlainCorrection({ fix: last, cameFrom }, fix, hasSentAt) {
   );
 }
 
+/** Whether backdated fixes lead, step by step, from the live position to this fix. */
+export const continuesRun = (run, fix) =>
+  Boolean(run?.isFromHere) &&
+  canReach(run.fix, fix, elapsedBetween(run.fix, fix, LONGEST_DOUBT_MS));
+
 /**
  * Judges a fix that is stamped before the live one. A backlog closes in on the live position, while
  * a van with a corrected clock drives on from it or waits there.
@@ -68,19 +73,18 @@ export function judgeBackdated(track, fix, hasSentAt) {
   if (fix.at < last.at) return { isLive: false, backdated: run };
   if (isPlainCorrection(track, fix, hasSentAt)) return { isLive: true, backdated: null };
 
-  const metres = metresBetween(last, fix);
-  const step = { phoneAt: fix.phoneAt, receivedAt: fix.receivedAt, metres };
-  if (!run || fix.phoneAt <= run.phoneAt) {
-    const startsNearby = canReach(last, fix, Math.max(fix.at - last.at, ONE_STEP_MS));
-    const movingOn = startsNearby ? 1 : 0;
-    return { isLive: false, backdated: { ...step, since: fix.receivedAt, movingOn } };
+  if (!run || fix.phoneAt <= run.fix.phoneAt) {
+    const isFromHere = canReach(last, fix, Math.max(fix.at - last.at, ONE_STEP_MS));
+    return { isLive: false, backdated: { fix, since: fix.receivedAt, isFromHere, stepsAway: 0 } };
   }
 
-  const isClosingIn = metres < run.metres - DRIFT_METRES;
-  const movingOn = run.movingOn > 0 && metres > run.metres ? run.movingOn + 1 : 0;
+  const gained = metresBetween(last, fix) - metresBetween(last, run.fix);
+  const isClosingIn = gained < -DRIFT_METRES;
+  const isFromHere = !isClosingIn && continuesRun(run, fix);
+  const stepsAway = run.stepsAway + Number(gained > DRIFT_METRES);
   const isLive =
-    (keepsPace(run, fix) && !isClosingIn) ||
-    (movingOn >= FIXES_MOVING_ON && metres > DRIFT_METRES) ||
+    (keepsPace(run.fix, fix) && !isClosingIn) ||
+    (isFromHere && stepsAway >= STEPS_AWAY) ||
     fix.receivedAt - run.since >= LONGEST_DOUBT_MS;
-  return { isLive, backdated: { ...step, since: run.since, movingOn } };
+  return { isLive, backdated: { fix, since: run.since, isFromHere, stepsAway } };
 }

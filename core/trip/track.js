@@ -1,7 +1,7 @@
 import { SECOND } from '../calendar-days.js';
 import { metresBetween } from '../distance.js';
 import { isCoarse, isSameFix, readPing } from './fix.js';
-import { judgeBackdated, timeFix } from './phone-clock.js';
+import { continuesRun, judgeBackdated, timeFix } from './phone-clock.js';
 import { canReach } from './reach.js';
 
 const AGREEING_FIXES = 3;
@@ -81,5 +81,6 @@ export function admitPing(track, ping, now) {
   }
 
   if (!last || (isCoarse(last) && !isCoarse(fix))) return accept(track, [fix], false);
-  return followsFrom(last, fix) ? accept(track, [fix], true) : weighStray(track, fix);
+  const isPossible = followsFrom(last, fix) || continuesRun(track.backdated, fix);
+  return isPossible ? accept(track, [fix], true) : weighStray(track, fix);
 }

@@ -96,7 +96,7 @@ export function createConnections() {
     return connection;
   }
 
-  return { adopt, tick, close: () => clearInterval(timer) };
+  return { adopt, close: () => clearInterval(timer) };
 }
 
 /** Counts connections by some key. `admit` is null past the limit; else it gives the way to leave. */
