@@ -7,12 +7,11 @@ const LONGEST_HALT_SECONDS = 120;
 const KEPT_EACH_LAP = 0.92;
 // How far a lap usually strays. It counts as one more lap, so that two that agree prove nothing.
 const USUAL_LAP_SPREAD = 0.4;
-const STANDARD_ERRORS_TO_BELIEVE = 5;
 const WIDEST_PACE = Math.log(2.5);
-// A pace is trusted for this many times as much road as it was seen on. Queues end; a quick
-// driver, or a road that the map underrates, goes on.
-const QUICK_TRUSTED_AHEAD = 3;
-const SLOW_TRUSTED_AHEAD = 1;
+// Queues end, while a quick driver or an underrated road goes on. So a quick pace needs fewer
+// standard errors to be believed, and holds for more times the road that it was seen on.
+const QUICK = { standardErrors: 2, trustedAhead: 3 };
+const SLOW = { standardErrors: 5, trustedAhead: 1 };
 const EASING_SECONDS = 45;
 
 const NO_LAP = { real: 0, usual: 0, clear: 0 };
@@ -49,7 +48,8 @@ function believedPace({ laps, sum, sumOfSquares }) {
   const mean = sum / laps;
   const scatter = sumOfSquares - laps * mean ** 2;
   const noise = (scatter + USUAL_LAP_SPREAD ** 2) / laps ** 2;
-  const signal = Math.max(0, mean ** 2 - STANDARD_ERRORS_TO_BELIEVE ** 2 * noise);
+  const { standardErrors } = mean > 0 ? SLOW : QUICK;
+  const signal = Math.max(0, mean ** 2 - standardErrors ** 2 * noise);
   return signal > 0 ? (mean * signal) / (signal + noise) : 0;
 }
 
@@ -68,8 +68,8 @@ export function observePace(pace, { real, usual, clear }) {
 
 /** The seconds from a spot to the destination at this pace. */
 export function secondsAtPace(pace, { secondsLeft, clearSecondsLeft }) {
-  const ahead = pace.eased > 0 ? SLOW_TRUSTED_AHEAD : QUICK_TRUSTED_AHEAD;
-  const trusted = Math.min(secondsLeft, ahead * (pace.usualSeconds + pace.lap.usual));
+  const { trustedAhead } = pace.eased > 0 ? SLOW : QUICK;
+  const trusted = Math.min(secondsLeft, trustedAhead * (pace.usualSeconds + pace.lap.usual));
   const seconds = secondsLeft + trusted * (Math.exp(pace.eased) - 1);
   // Green lights in town do not make the motorway faster: only a van that has been seen to beat
   // cruising speed is expected to go on doing so.
