@@ -12,7 +12,7 @@ const ROADS = {
   secondary_link: ['street', 12],
   tertiary_link: ['street', 12],
   unclassified: ['street', 11, 14],
-  residential: ['street', 12, 14],
+  residential: ['street', 11, 14],
   living_street: ['street', 12, 14],
   road: ['street', 12, 14],
   pedestrian: ['lane', 14, 15],

@@ -26,7 +26,9 @@
   display: none;
   position: absolute;
   inset: 0;
-  place-items: center;
+  place-content: center;
+  gap: 12px;
+  padding: 16px 16px var(--inset);
   color: var(--secondary);
 }
 

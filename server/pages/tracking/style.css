@@ -55,33 +55,22 @@ h1 {
   inset: 0;
 }
 
-.notices {
-  position: absolute;
-  inset: 28px 16px auto;
-  display: grid;
-  justify-items: center;
-  pointer-events: none;
-}
-
-.notice:not(:empty) {
-  margin-bottom: 8px;
-  padding: 8px 16px;
-  border-radius: 16px;
-  background: var(--text);
-  color: #fff;
-  text-align: center;
-  box-shadow: 0 4px 16px rgb(0 0 0 / 25%);
-}
-
-.notice.banner:not(:empty) {
-  padding: 12px 20px;
+#banner:not(:empty) {
+  padding: 14px 16px;
+  border-block: 1px solid var(--accentInk);
   background: var(--accent);
   color: var(--onAccent);
+  font-size: 1.125rem;
   font-weight: 700;
+  text-align: center;
 }
 
-.offline {
+#offline:not(:empty) {
+  padding: 6px 16px;
+  background: #fef9c3;
+  color: #854d0e;
   font-size: 0.875rem;
+  text-align: center;
 }
 
 .outcome {
@@ -108,7 +97,7 @@ h1 {
 
 .panel {
   position: relative;
-  padding: 24px 24px 0;
+  padding: 20px 24px 0;
   border-radius: var(--corner) var(--corner) 0 0;
   background: #fff;
   box-shadow: 0 -12px 16px -8px rgb(0 0 0 / 16%);
@@ -118,7 +107,6 @@ h1 {
   display: flex;
   flex-wrap: wrap;
   gap: 8px;
-  margin-bottom: 4px;
 }
 
 .chip {
@@ -147,24 +135,26 @@ h1 {
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  gap: 8px 12px;
+  gap: 0 12px;
 }
 
-.summary > div {
-  flex: 1 1 9.5rem;
+#detail {
+  order: 1;
+  width: 100%;
 }
 
 /* One height for minutes and for words, so that the map does not jump between them. */
 h2 {
   display: flex;
+  flex: 1 1 8rem;
   align-items: center;
   min-height: 3.5rem;
-  font-size: 1.5rem;
+  font-size: 1.375rem;
   line-height: 1.15;
 }
 
 [data-phase='counting'] h2 {
-  color: var(--primaryInk);
+  flex-basis: auto;
   font-size: clamp(2.25rem, 12.5vw, 3rem);
   font-variant-numeric: tabular-nums;
 }
@@ -186,9 +176,13 @@ h2 {
 
 :is([data-phase='arrived'], [data-phase='ended']) .summary {
   display: grid;
-  gap: 24px;
   padding-block: 16px;
   text-align: center;
+}
+
+:is([data-phase='arrived'], [data-phase='ended']) .call {
+  order: 2;
+  margin-top: 24px;
 }
 
 :is([data-phase='arrived'], [data-phase='ended']) h2 {
@@ -197,8 +191,8 @@ h2 {
 }
 
 .reminder {
-  margin-top: 16px;
-  padding-top: 14px;
+  margin-top: 12px;
+  padding-top: 12px;
   border-top: 1px solid var(--divider);
 }
 

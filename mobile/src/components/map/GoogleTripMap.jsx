@@ -14,6 +14,7 @@ const CLOSE_SPAN = 0.004;
 const AREA_SPAN = 0.04;
 const MARGIN = 1.5;
 
+const keyOf = (place) => `${place?.lat},${place?.lng}`;
 const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
 
 function regionAround(points, minSpan) {
@@ -29,7 +30,9 @@ export default function GoogleTripMap({ destination, position, stale, onPick, bo
   const { t } = useTranslation();
   const map = useRef(null);
   const [isReady, setReady] = useState(false);
-  const [isFollowing, setFollowing] = useState(true);
+  // The owner takes the view over for one destination: a pin found by search brings it back.
+  const [heldFor, setHeldFor] = useState(null);
+  const isFollowing = heldFor !== keyOf(destination);
   const center = useRegion().data?.center;
   const area = useBusiness()?.homeArea ?? center;
 
@@ -44,8 +47,9 @@ export default function GoogleTripMap({ destination, position, stale, onPick, bo
   }, [isReady, isFollowing, bottomInset, latitude, longitude, latitudeDelta, longitudeDelta]);
 
   function pick({ nativeEvent: { coordinate } }) {
-    setFollowing(false);
-    onPick({ lat: coordinate.latitude, lng: coordinate.longitude });
+    const place = { lat: coordinate.latitude, lng: coordinate.longitude };
+    setHeldFor(keyOf(place));
+    onPick(place);
   }
 
   return (
@@ -62,7 +66,7 @@ export default function GoogleTripMap({ destination, position, stale, onPick, bo
         pitchEnabled={false}
         toolbarEnabled={false}
         onMapReady={() => setReady(true)}
-        onRegionChangeComplete={(_, { isGesture }) => isGesture && setFollowing(false)}
+        onRegionChangeComplete={(_, { isGesture }) => isGesture && setHeldFor(keyOf(destination))}
         onPress={onPick && pick}
       >
         {destination && (
@@ -95,7 +99,7 @@ export default function GoogleTripMap({ destination, position, stale, onPick, bo
             icon={LocateFixed}
             label={t('tracking:map.follow')}
             variant="soft"
-            onPress={() => setFollowing(true)}
+            onPress={() => setHeldFor(null)}
           />
         </View>
       )}

@@ -3,10 +3,10 @@ import { prefersStillness } from './van.js';
 
 const CLOSE_ZOOM = 17;
 const ONE_POINT_ZOOM = 16;
-const PADDING = { top: 84, right: 60, bottom: 60, left: 60 };
+const PADDING = { top: 72, right: 52, bottom: 48, left: 52 };
 
 // The padding has room for a move of this share of the framed distance, so the view can rest.
-const DRIFT_SHARE = 0.12;
+const DRIFT_SHARE = 0.09;
 const MIN_DRIFT_METRES = 20;
 
 /** Keeps the van and the door in view, until the viewer takes the map over. */

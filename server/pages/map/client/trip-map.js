@@ -5,6 +5,9 @@ const AREA_ZOOM = 14;
 const PIN_ZOOM = 17;
 const DRAG_PIXELS = 6;
 
+const placeOf = (point) => point && { lat: point.lat, lng: point.lng };
+const samePlace = (a, b) => a?.lat === b?.lat && a?.lng === b?.lng;
+
 /**
  * Brings the markup of map.eta to life: Google Maps when the server has a key, and the keyless map
  * otherwise or when Google fails. Either is a surface: {addMarker, fit, zoomBy}.
@@ -19,6 +22,7 @@ export function createTripMap(root, { onPick } = {}) {
   let trip = null;
   let stage = null;
   let attempt = 0;
+  let picked = null;
 
   async function mount(provider, load) {
     const mine = ++attempt;
@@ -46,6 +50,7 @@ export function createTripMap(root, { onPick } = {}) {
 
   function pick(place) {
     if (!onPick) return;
+    picked = place;
     stage.camera.release();
     onPick(place);
   }
@@ -90,12 +95,14 @@ export function createTripMap(root, { onPick } = {}) {
   if (settings.google) useGoogle();
   else useKeyless();
 
-  const placeOf = (point) => point && { lat: point.lat, lng: point.lng };
   return {
     show(next) {
+      const isKnown = (place) => samePlace(place, next.destination);
+      const isPinMovedElsewhere = trip && !isKnown(trip.destination) && !isKnown(picked);
       trip = { ...next, destination: placeOf(next.destination), position: placeOf(next.position) };
       root.style.setProperty('--inset', `${next.bottomInset ?? 0}px`);
       draw();
+      if (isPinMovedElsewhere) stage?.camera.follow();
     },
 
     /** Takes the map, and with it every trace of a position, off the page. */

@@ -24,7 +24,7 @@ export function addStreetsLayer(map, tilesUrl) {
   function scheduleDraw() {
     frame ??= requestAnimationFrame(() => {
       frame = null;
-      if (!isZooming) draw();
+      if (!isZooming && canvas.isConnected) draw();
     });
   }
 
@@ -57,7 +57,6 @@ export function addStreetsLayer(map, tilesUrl) {
     moveend: scheduleDraw,
     drag: () => performance.now() - drawn?.at > DRAG_REDRAW_MS && scheduleDraw(),
   });
-  window.addEventListener('online', scheduleDraw);
   scheduleDraw();
 }
 

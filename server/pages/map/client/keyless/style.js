@@ -31,7 +31,7 @@ export const SLEEPERS = { color: LAND, widths: [0.2, 0.4, 1, 2], dash: [6, 8], f
 /** Roads, from the bottom up. One too narrow for a casing is drawn in its casing's colour. */
 export const ROADS = {
   lane: { color: '#ffffff', casing: '#dcd8d0', widths: [0.3, 0.5, 3, 14] },
-  street: { color: '#ffffff', casing: '#d5d1c9', widths: [0.4, 1.2, 7, 30] },
+  street: { color: '#ffffff', casing: '#d0cbc2', widths: [0.5, 1.2, 7, 30] },
   tertiary: { color: '#ffffff', casing: '#ccc7be', widths: [0.7, 2.4, 9, 34] },
   ramp: { color: '#fbd595', casing: '#e2ae5e', widths: [0.6, 1.6, 5, 22] },
   secondary: { color: '#fff7dc', casing: '#dfcf9f', widths: [1, 3.2, 10, 38] },

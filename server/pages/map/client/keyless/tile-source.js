@@ -1,10 +1,11 @@
 const MAX_TILES_KEPT = 80;
+const RETRY_MS = 5000;
 
 /**
  * Loads and keeps tiles. A tile is a Map from kind to {path, features}: one Path2D of all its
  * shapes, and those that have a name as {name, points}.
  */
-export function createTileSource(baseUrl, onLoad) {
+export function createTileSource(baseUrl, redraw) {
   const tiles = new Map();
   const loading = new Set();
 
@@ -12,12 +13,14 @@ export function createTileSource(baseUrl, onLoad) {
     loading.add(key);
     try {
       const response = await fetch(`${baseUrl}/${key}`);
-      if (!response.ok) return;
+      if (response.status === 404) return;
+      if (!response.ok) throw new Error(`The server answered ${response.status}`);
       tiles.set(key, decode(await response.json()));
       if (tiles.size > MAX_TILES_KEPT) tiles.delete(tiles.keys().next().value);
-      onLoad();
+      redraw();
     } catch {
-      // No signal: the tile is asked for again when the map next draws.
+      // Drawing asks again for what is missing.
+      setTimeout(redraw, RETRY_MS);
     } finally {
       loading.delete(key);
     }
