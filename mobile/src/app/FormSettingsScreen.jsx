@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { BUSINESS_LIMITS, businessChanges } from '@core/schemas/business';
+import { BUTTON_LIMIT } from '@core/whatsapp';
 import FormLinkCard from '@/components/settings/FormLinkCard';
 import Button from '@/components/ui/Button';
 import Card from '@/components/ui/Card';
@@ -11,7 +12,6 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFormWording } from '@/hooks/useFormWording';
 import { toast } from '@/services/toast';
 
-const WHATSAPP_BUTTON_LIMIT = 20;
 const { minValue: min, maxValue: max } = businessChanges.shape.formDaysAhead.unwrap();
 
 export default function FormSettingsScreen() {
@@ -32,11 +32,17 @@ export default function FormSettingsScreen() {
     >
       <Card title={t('settings:form.wording')}>
         <Text variant="detail">{t('settings:form.wordingHint')}</Text>
-        <FormField {...field('formIntro')} label={t('settings:form.intro')} multiline />
+        <FormField
+          {...field('formIntro')}
+          label={t('settings:form.intro')}
+          placeholder={t('form:intro')}
+          multiline
+        />
         <FormField
           {...field('formButtonLabel')}
           label={t('settings:form.button')}
-          hint={t('settings:form.buttonHint', { limit: WHATSAPP_BUTTON_LIMIT })}
+          placeholder={t('form:button')}
+          hint={t('settings:form.buttonHint', { limit: BUTTON_LIMIT })}
         />
         <FormField {...field('formHint')} label={t('settings:form.hint')} />
         <FormField

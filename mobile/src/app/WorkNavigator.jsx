@@ -4,6 +4,8 @@ import { useDataSync } from '@/hooks/useDataSync';
 import { useRequestAlerts } from '@/hooks/useRequestAlerts';
 import { useTripSync } from '@/hooks/useTripSync';
 import { navigationRef } from '@/services/navigation';
+// It wipes its drafts on sign-out, which must not wait for Job Detail to be loaded.
+import '@/services/note-drafts';
 import TabsNavigator from './tabs/TabsNavigator';
 
 const Stack = createNativeStackNavigator();

@@ -10,9 +10,10 @@ export { serverUrl };
 export * from './request-errors';
 
 const SLOW_AFTER_MS = 5000;
+const TIMEOUT_MS = 20_000;
 
 /** Requests carry the session token, unless their config says `anonymous: true`. */
-export const api = axios.create({ baseURL: serverUrl, timeout: 20_000 });
+export const api = axios.create({ baseURL: serverUrl, timeout: TIMEOUT_MS });
 
 export const socketUrl = (path) => serverUrl.replace(/^http/, 'ws') + path;
 
@@ -34,7 +35,8 @@ async function expireIfCurrent(config) {
 api.interceptors.request.use(async (config) => {
   config.headers['Accept-Language'] = i18n.language;
   if (!config.anonymous) config.headers.Authorization = `Bearer ${await requireToken()}`;
-  if (!(config.data instanceof FormData)) {
+  // A request that asks for more time, such as an upload, is expected to be slow.
+  if (config.timeout <= TIMEOUT_MS) {
     config.slowTimer = setTimeout(() => reportConnection({ serverAnswers: false }), SLOW_AFTER_MS);
   }
   return config;

@@ -7,7 +7,7 @@ import { toast } from './toast';
 // Senders resolve to 'opened', 'copied', 'dismissed' or 'failed', and explain the bad ones themselves.
 
 const LOOPBACK_LINK =
-  /https?:\/\/(([\w-]+\.)*localhost|127(\.\d+){3}|0\.0\.0\.0|\[::1?\])(?![\w.-])/i;
+  /https?:\/\/(([\w-]+\.)*localhost|127(\.\d+){3}|0\.0\.0\.0|\[::1?\])(?![\w.-])[!-~]*/i;
 
 /** True for text with a link that only opens on the server's own computer. */
 export const isLoopbackLink = (text) => LOOPBACK_LINK.test(text);
@@ -29,7 +29,7 @@ async function copyInstead(text, title, reason) {
 }
 
 async function send(message, open) {
-  const loopbackLink = message.split(/\s+/).find(isLoopbackLink);
+  const loopbackLink = message.match(LOOPBACK_LINK)?.[0];
   if (loopbackLink) {
     return copyInstead(loopbackLink, i18n.t('common:linkCopied'), i18n.t('common:loopback'));
   }

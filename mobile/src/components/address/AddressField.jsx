@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useContext, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Field from '@/components/ui/Field';
+import { ScrollToTop } from '@/components/ui/ScrollingContent';
 import AddressSuggestions from './AddressSuggestions';
 
 const SEARCH_FROM_LENGTH = 2;
@@ -14,6 +15,9 @@ const typedAddress = (text) => ({ text, placeId: null, lat: null, lng: null, app
  */
 export default function AddressField({ value, onChange, hint, allowTyped = false, ...field }) {
   const { t } = useTranslation();
+  // The suggestions would otherwise open behind the keyboard.
+  const scrollToTop = useContext(ScrollToTop);
+  const box = useRef(null);
   const [isSearching, setSearching] = useState(false);
   const text = value?.text ?? '';
   const isTyped = text !== '' && typeof value.lat !== 'number';
@@ -34,7 +38,7 @@ export default function AddressField({ value, onChange, hint, allowTyped = false
   }
 
   return (
-    <View className="gap-2">
+    <View ref={box} collapsable={false} className="gap-2">
       <Field
         {...field}
         hint={currentHint()}
@@ -46,11 +50,14 @@ export default function AddressField({ value, onChange, hint, allowTyped = false
         autoCorrect={false}
       />
       {isSearching && isTyped && text.trim().length >= SEARCH_FROM_LENGTH && (
-        <AddressSuggestions
-          text={text.trim()}
-          onPick={pick}
-          onKeepTyped={allowTyped ? () => setSearching(false) : undefined}
-        />
+        <View onLayout={() => scrollToTop(box.current)}>
+          {' '}
+          <AddressSuggestions
+            text={text.trim()}
+            onPick={pick}
+            onKeepTyped={allowTyped ? () => setSearching(false) : undefined}
+          />
+        </View>
       )}
     </View>
   );

@@ -3,11 +3,35 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DEFAULT_COLORS, brandPalette } from '@core/colors';
 import { hexColor } from '@core/schemas/fields';
+import { DEFAULT_REMINDER_MINUTES, REMINDER_CHOICES } from '@core/trip/reminder';
 import Avatar from '@/components/ui/Avatar';
+import Chip from '@/components/ui/Chip';
 import Text from '@/components/ui/Text';
+import { colors } from '@/styles/theme';
 import PreviewMap from './PreviewMap';
 
 const SAMPLE_MINUTES = 8;
+
+function ReminderChoice({ count, palette }) {
+  const { t } = useTranslation();
+  const isChosen = count === DEFAULT_REMINDER_MINUTES;
+  return (
+    <View
+      className="flex-1 rounded-full py-1"
+      style={{ backgroundColor: isChosen ? palette.accent : colors.soft }}
+    >
+      <Text
+        variant="detail"
+        weight="semibold"
+        numberOfLines={1}
+        className="text-center"
+        style={{ color: isChosen ? palette.onAccent : colors.muted }}
+      >
+        {t('tracking:minutes', { count })}
+      </Text>
+    </View>
+  );
+}
 
 /** The top of the tracking page, as the form's values would make it. */
 export default function TrackingPreview({ control }) {
@@ -46,14 +70,15 @@ export default function TrackingPreview({ control }) {
         </Text>
       </View>
       <PreviewMap palette={palette} />
-      <View className="-mt-6 flex-row flex-wrap items-center justify-between gap-2 rounded-t-3xl bg-white px-5 py-4">
-        <Text variant="display" weight="bold" style={{ color: palette.primaryInk }}>
-          {t('tracking:minutes', { count: SAMPLE_MINUTES })}
-        </Text>
-        <View className="rounded-full px-3 py-1" style={{ backgroundColor: palette.accent }}>
-          <Text variant="detail" weight="semibold" style={{ color: palette.onAccent }}>
-            {t('tracking:onTheWay')}
-          </Text>
+      <View className="-mt-6 gap-2 rounded-t-3xl bg-white px-4 pb-3 pt-4">
+        <View className="flex-row flex-wrap items-center justify-between gap-2">
+          <Text variant="title">{t('tracking:minutes', { count: SAMPLE_MINUTES })}</Text>
+          <Chip tone="success" label={t('tracking:onTheWay')} />
+        </View>
+        <View className="flex-row gap-2">
+          {REMINDER_CHOICES.map((count) => (
+            <ReminderChoice key={count} count={count} palette={palette} />
+          ))}
         </View>
       </View>
     </View>

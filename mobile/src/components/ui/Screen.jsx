@@ -1,12 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useContext } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { colors } from '@/styles/theme';
 import Header from './Header';
 import OfflineBanner from './OfflineBanner';
+import ScrollingContent from './ScrollingContent';
 
 const COLUMN = 'w-full max-w-2xl self-center';
 
@@ -26,7 +26,6 @@ export default function Screen({
 }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const refresh = usePullToRefresh(onRefresh);
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const canGoBack = !isTab && navigation.canGoBack();
 
@@ -48,13 +47,9 @@ export default function Screen({
         <OfflineBanner />
         <View className="flex-1" style={{ backgroundColor: colors[surface] }}>
           {scroll ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={{ flexGrow: 1 }}
-              refreshControl={onRefresh && <RefreshControl {...refresh} />}
-            >
+            <ScrollingContent onRefresh={onRefresh}>
               <View className={`grow gap-4 p-4 ${COLUMN}`}>{children}</View>
-            </ScrollView>
+            </ScrollingContent>
           ) : (
             <View className={`flex-1 ${COLUMN}`}>{children}</View>
           )}

@@ -30,7 +30,7 @@ const TONES = {
 };
 
 // Phones read "left" as the start of the line. The web has its own rule in global.css.
-const ALIGN_START = Platform.OS === 'web' ? '' : 'text-left';
+const ALIGN_START = Platform.OS === 'web' ? 'line-start' : 'text-left';
 
 export default function Text({ variant = 'body', tone, weight, className = '', ...props }) {
   const look = VARIANTS[variant];

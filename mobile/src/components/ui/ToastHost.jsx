@@ -12,22 +12,28 @@ function ToastCard({ icon: Icon, color, text1, text2, isVisible }) {
   return (
     <View
       role="status"
-      className="w-[92%] max-w-md flex-row gap-3 rounded-xl border border-line bg-white px-4 py-3"
+      className="w-[92%] max-w-md flex-row gap-3 rounded-xl bg-night px-4 py-3"
       style={{ boxShadow: '0 4px 16px rgba(0, 0, 0, 0.2)' }}
     >
       <Icon size={24} color={color} />
       <View className="flex-1">
-        <Text weight="semibold">{text1}</Text>
-        {text2 ? <Text variant="detail">{text2}</Text> : null}
+        <Text weight="semibold" tone="white">
+          {text1}
+        </Text>
+        {text2 ? (
+          <Text variant="detail" tone="white">
+            {text2}
+          </Text>
+        ) : null}
       </View>
     </View>
   );
 }
 
 const CONFIG = {
-  success: (toast) => <ToastCard {...toast} icon={CircleCheck} color={colors.success} />,
-  error: (toast) => <ToastCard {...toast} icon={CircleAlert} color={colors.danger} />,
-  info: (toast) => <ToastCard {...toast} icon={Info} color={colors.link} />,
+  success: (toast) => <ToastCard {...toast} icon={CircleCheck} color={colors.successSoft} />,
+  error: (toast) => <ToastCard {...toast} icon={CircleAlert} color={colors.dangerSoft} />,
+  info: (toast) => <ToastCard {...toast} icon={Info} color={colors.infoSoft} />,
 };
 
 // Toasts sit under the header and let touches through, so that they never block a button.
