@@ -8,6 +8,7 @@ export const JOB_LIMITS = {
   notes: 5000,
 };
 
+export const PHOTO_PX = 1600;
 export const MAX_PHOTOS = 5;
 export const MAX_PHOTO_MB = 10;
 export const MAX_PHOTO_BYTES = MAX_PHOTO_MB * 1024 * 1024;

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import { dayIn } from '#core/calendar-days.js';
 import { createAdapters } from '../server/adapters/index.js';
 import { buildApp } from '../server/app.js';
@@ -110,6 +111,8 @@ export async function startTestServer({ now, env, geo, adapters: standIns, onDis
     async restart() {
       await stopListening();
       server.app = await listen(port);
+      // A turn of the event loop, in which fetch learns that its kept connections are closed.
+      await setTimeout(20);
     },
     async close() {
       await stopListening();

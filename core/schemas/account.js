@@ -19,3 +19,7 @@ export const signInCode = z
 export const codeRequest = z.object({ email, language: z.enum(LANGUAGE_CODES).optional() });
 
 export const codeAttempt = z.object({ email, code: signInCode });
+
+export const deletionConfirmation = z.object({
+  confirm: line(20).refine((text) => text === 'DELETE', because('typeDelete')),
+});

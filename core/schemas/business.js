@@ -53,3 +53,9 @@ export const businessChanges = z
     emailAlerts: z.boolean(),
   })
   .partial();
+
+/** As it is typed from the side of a van. */
+export const formSlug = z
+  .string()
+  .toLowerCase()
+  .regex(/^[a-z0-9-]{1,60}$/);

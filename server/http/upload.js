@@ -29,41 +29,42 @@ async function saveFile(part, upload) {
   return size;
 }
 
-async function readParts(request, folder, { field, maxFiles }) {
-  const fields = new URLSearchParams();
-  const files = [];
+async function readParts(request, folder, { field, maxFiles, fields }) {
+  const uploads = [];
   for await (const part of request.parts({ limits: LIMITS })) {
     if (part.type === 'field') {
-      fields.append(part.fieldname, typeof part.value === 'string' ? part.value : '');
+      if (typeof part.value === 'string') fields?.append(part.fieldname, part.value);
       continue;
     }
     const name = tidyLine(part.filename ?? '').slice(0, 100);
-    const upload = { field, name, path: join(folder, String(files.length)) };
+    const upload = { field, name, path: join(folder, String(uploads.length)) };
     const size = await saveFile(part, upload);
     // A browser sends an empty, nameless part for a file input left alone.
-    if (part.fieldname !== field || (size === 0 && !name)) continue;
-    if (files.length === maxFiles) throw invalid([fileIssue(upload, 'photoOneTooMany', maxFiles)]);
-    files.push(upload);
+    if (size === 0 && !name) continue;
+    if (part.fieldname !== field) throw invalid([issueAt(field, 'invalid')]);
+    if (uploads.length === maxFiles)
+      throw invalid([fileIssue(upload, 'photoOneTooMany', maxFiles)]);
+    uploads.push(upload);
   }
-  return { fields, files };
+  return uploads;
 }
 
 /**
- * Reads a multipart body and calls `use({fields, files})`. Files wait on disk, so that memory does
- * not grow with uploads, and are removed afterwards.
+ * Reads a multipart body, its text into `options.fields`, and calls `use(uploads)`. Files wait on
+ * disk, so that memory does not grow with them, and are removed afterwards.
  */
 export async function withUpload(request, options, use) {
   if (!request.isMultipart()) throw invalid([]);
   const folder = await mkdtemp(join(tmpdir(), 'upload-'));
   try {
-    const upload = await readParts(request, folder, options).catch((error) => {
+    const uploads = await readParts(request, folder, options).catch((error) => {
       // The rest is discarded unread, since a sender that is cut off never sees the answer.
       request.raw.unpipe().resume();
       throw error instanceof HttpError || error.syscall || error.statusCode === 413
         ? error
         : invalid([]);
     });
-    return await use(upload);
+    return await use(uploads);
   } finally {
     await rm(folder, { recursive: true, force: true });
   }

@@ -1,12 +1,12 @@
 import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 import sharp from 'sharp';
+import { PHOTO_PX } from '#core/job-limits.js';
 import { HttpError, invalid, tooOften } from '../errors.js';
 import { fileIssue } from '../http/upload.js';
 
 const MAX_MEGAPIXELS = 64;
 const MAX_WAITING = 40;
-const PHOTO_PX = 1600;
 const THUMB_PX = 320;
 const LOGO_PX = 256;
 

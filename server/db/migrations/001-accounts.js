@@ -57,4 +57,7 @@ export async function up({ schema }) {
     .addColumn('planExpiresAt', 'bigint')
     .addColumn('createdAt', 'bigint', notNull)
     .execute();
+
+  // Remembers a deleted business until its files are gone too.
+  await schema.createTable('foldersToRemove').addColumn('key', 'text', primaryKey).execute();
 }

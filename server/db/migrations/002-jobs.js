@@ -10,7 +10,18 @@ export async function up({ schema }) {
     .addColumn('whatsappOptIn', 'integer', notNull)
     .addColumn('searchText', 'text', notNull)
     .addColumn('createdAt', 'bigint', notNull)
+    .addColumn('erasureAskedAt', 'bigint')
     .addUniqueConstraint('customersByPhone', ['businessId', 'phone'])
+    .execute();
+  await schema
+    .createIndex('customersByAge')
+    .on('customers')
+    .columns(['businessId', 'createdAt'])
+    .execute();
+  await schema
+    .createIndex('customersToErase')
+    .on('customers')
+    .columns(['businessId', 'erasureAskedAt'])
     .execute();
 
   await schema
@@ -65,6 +76,14 @@ export async function up({ schema }) {
     .addColumn('height', 'integer', notNull)
     .execute();
   await schema.createIndex('photosByJob').on('jobPhotos').column('jobId').execute();
+
+  await schema
+    .createTable('unsentAlerts')
+    .addColumn('jobId', 'text', (column) => belongsTo('jobs')(column).primaryKey())
+    .addColumn('businessId', 'text', belongsTo('businesses'))
+    .addColumn('tries', 'integer', notNull)
+    .addColumn('dueAt', 'bigint', notNull)
+    .execute();
 
   await schema
     .createTable('appliedWrites')

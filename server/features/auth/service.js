@@ -94,12 +94,16 @@ export function createAuthService({ db, clock, keys, adapters, services }) {
     adapters.bus.publish(`user:${userId}`, { type: 'signedOut', sessionId });
   }
 
+  const emailOf = async (userId) => (await store.findUser(db, userId))?.email;
+
   return {
     requestCode,
     verifyCode,
     ownerOf,
     signOut,
-    emailOf: async (userId) => (await store.findUser(db, userId))?.email,
+    emailOf,
+    emailUser: async (userId, message) =>
+      adapters.mail.send({ to: await emailOf(userId), ...message }),
     sweep: () => store.deleteExpired(db, clock.now()),
   };
 }

@@ -63,7 +63,7 @@ export async function ownerRoutes(app, { services, links, clock }) {
     '/business/logo',
     { schema: { summary: 'Upload the logo, as the multipart field `logo`', response } },
     (request) =>
-      withUpload(request, { field: 'logo', maxFiles: 1 }, async ({ files: [logo] }) => {
+      withUpload(request, { field: 'logo', maxFiles: 1 }, async ([logo]) => {
         if (!logo) throw invalid([issueAt('logo', 'required')]);
         return present(await services.business.setLogo(request.business, logo));
       }),

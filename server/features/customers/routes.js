@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import { line } from '#core/schemas/fields.js';
+import { idParams, line } from '#core/schemas/fields.js';
+import { instant, NO_CONTENT, toInstant } from '../../http/responses.js';
 import { jobResponse } from '../jobs/responses.js';
 
 const lastJob = jobResponse.pick({
@@ -20,6 +21,10 @@ const customer = z.object({
   lastJob: lastJob.nullable(),
 });
 
+const erasureRequests = z.object({
+  customers: z.array(customer.omit({ lastJob: true }).extend({ askedAt: instant })),
+});
+
 export async function ownerRoutes(app, { services: { customers } }) {
   app.get(
     '/customers',
@@ -31,5 +36,34 @@ export async function ownerRoutes(app, { services: { customers } }) {
       },
     },
     async ({ business, query }) => ({ customers: await customers.search(business, query.q) }),
+  );
+
+  app.get(
+    '/erasure-requests',
+    { schema: { summary: 'Customers who asked to be erased', response: { 200: erasureRequests } } },
+    async ({ business }) => {
+      const askers = await customers.erasureRequests(business);
+      return {
+        customers: askers.map((asker) => ({ ...asker, askedAt: toInstant(asker.erasureAskedAt) })),
+      };
+    },
+  );
+
+  function deletion(url, summary, remove) {
+    app.delete(
+      url,
+      { schema: { summary, params: idParams, response: NO_CONTENT } },
+      async ({ business, params }, reply) => {
+        await remove(business, params.id);
+        return reply.code(204).send();
+      },
+    );
+  }
+
+  deletion('/customers/:id', 'Erase a customer, with their jobs and photos', customers.erase);
+  deletion(
+    '/erasure-requests/:id',
+    "Dismiss a customer's request to be erased",
+    customers.dismissErasure,
   );
 }

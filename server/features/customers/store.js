@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { pageAfter } from '../../db/pages.js';
 import { matchesSearch, searchTextOf } from '../../db/search.js';
 
 const SEARCH_LIMIT = 10;
+
+const customersOf = (db, businessId) =>
+  db.selectFrom('customers').where('businessId', '=', businessId);
 
 /** The id of the customer with this phone, added if new. Only `overwrite` changes a stored one. */
 export async function customerIdFor(
@@ -25,10 +29,8 @@ export async function customerIdFor(
 }
 
 export const searchCustomers = (db, businessId, typed) =>
-  db
-    .selectFrom('customers')
+  customersOf(db, businessId)
     .selectAll()
-    .where('businessId', '=', businessId)
     .where(matchesSearch(typed))
     .orderBy('name')
     .limit(SEARCH_LIMIT)
@@ -43,3 +45,22 @@ export const deleteCustomerIfUnused = (db, id) =>
       eb.not(eb.exists(eb.selectFrom('jobs').select('id').where('customerId', '=', id))),
     )
     .execute();
+
+export const findCustomer = (db, businessId, id) =>
+  customersOf(db, businessId).selectAll().where('id', '=', id).executeTakeFirst();
+
+export const findCustomerByPhone = (db, businessId, phones) =>
+  customersOf(db, businessId).selectAll().where('phone', 'in', phones).executeTakeFirst();
+
+export const listCustomersAfter = (db, businessId, last) =>
+  pageAfter(customersOf(db, businessId), last);
+
+export const listErasureRequests = (db, businessId) =>
+  customersOf(db, businessId)
+    .selectAll()
+    .where('erasureAskedAt', '>', 0)
+    .orderBy('erasureAskedAt')
+    .execute();
+
+export const setErasureAskedAt = (db, id, erasureAskedAt) =>
+  db.updateTable('customers').set({ erasureAskedAt }).where('id', '=', id).execute();

@@ -13,13 +13,11 @@ export function createAgendaService({ db, clock }) {
 
   async function today({ id, timeZone }) {
     const date = dayIn(clock.now(), timeZone);
-    const [jobs, unfinished, newCount, nextDay] = await Promise.all([
+    const [jobs, unfinished] = await Promise.all([
       store.listDay(db, id, date),
       store.listUnfinished(db, id, date),
-      store.countNew(db, id),
-      store.findNextBookedDay(db, id, date),
     ]);
-    return { date, jobs, unfinished, newCount, nextDay };
+    return { date, jobs, unfinished };
   }
 
   /** Each day that has jobs, with their number and the minutes that their windows add up to. */

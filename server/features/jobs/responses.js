@@ -43,8 +43,6 @@ export const todayResponse = z.object({
   date: text,
   jobs,
   unfinished: jobs,
-  newCount: z.int(),
-  nextDay: z.object({ date: text, count: z.int() }).nullable(),
 });
 
 export const calendarResponse = z.object({

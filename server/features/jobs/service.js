@@ -28,6 +28,7 @@ async function savePositions(trx, before, after) {
 export function createJobsService({ db, clock, adapters, services }) {
   const announce = (businessId) => adapters.bus.publish(`business:${businessId}`, { type: 'jobs' });
 
+  /** Runs `work(trx, afterCommit)` with the business locked, unless `writeId` was seen before. */
   const write = ({ business, writeId }, work) =>
     transact(db, async (trx, afterCommit) => {
       orNotFound(await lockBusiness(trx, business.id));
@@ -148,6 +149,7 @@ export function createJobsService({ db, clock, adapters, services }) {
     reorder,
     move,
     erase,
+    write,
     announce,
     sweep: () => store.deleteWritesBefore(db, clock.now() - REMEMBER_WRITES_MS),
   };

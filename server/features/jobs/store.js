@@ -1,5 +1,6 @@
 import { BOOKED_STATUSES, DAY_STATUSES } from '#core/job-status.js';
 import { compareJobs } from '#core/job-writes.js';
+import { pageAfter } from '../../db/pages.js';
 import { matchesSearch } from '../../db/search.js';
 import { toJob, toRow } from './rows.js';
 
@@ -85,24 +86,6 @@ export const listCustomerJobs = (db, businessId, customerId, limit = SEARCH_LIMI
 export const searchJobs = (db, businessId, typed) =>
   load(db, newestFirst(jobsOf(db, businessId).where(matchesSearch(typed)), SEARCH_LIMIT));
 
-export const countNew = async (db, businessId) =>
-  (
-    await jobsOf(db, businessId)
-      .where('status', '=', 'new')
-      .select((eb) => eb.fn.countAll().as('count'))
-      .executeTakeFirst()
-  ).count;
-
-export const findNextBookedDay = async (db, businessId, today) =>
-  (await jobsOf(db, businessId)
-    .where('status', '=', 'scheduled')
-    .where('scheduledDate', '>', today)
-    .select((eb) => ['scheduledDate as date', eb.fn.countAll().as('count')])
-    .groupBy('scheduledDate')
-    .orderBy('scheduledDate')
-    .limit(1)
-    .executeTakeFirst()) ?? null;
-
 export const addJob = (db, job) => db.insertInto('jobs').values(toRow(job)).execute();
 
 export function updateJob(db, job) {
@@ -133,3 +116,22 @@ export const claimWrite = async (db, write) =>
 
 export const deleteWritesBefore = (db, at) =>
   db.deleteFrom('appliedWrites').where('appliedAt', '<', at).execute();
+
+export const isWriteApplied = async (db, businessId, id) =>
+  Boolean(
+    await db
+      .selectFrom('appliedWrites')
+      .select('id')
+      .where('businessId', '=', businessId)
+      .where('id', '=', id)
+      .executeTakeFirst(),
+  );
+
+/** The next jobs in order of age, after `last` if given, without photos. */
+export const listPageAfter = async (db, businessId, last) =>
+  (
+    await pageAfter(
+      jobsOf(db, businessId),
+      last && { id: last.id, createdAt: Date.parse(last.createdAt) },
+    )
+  ).map((row) => toJob(row, []));

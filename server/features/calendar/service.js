@@ -1,0 +1,33 @@
+import { addDays, dayIn } from '#core/calendar-days.js';
+import { orNotFound } from '../../errors.js';
+import { randomToken } from '../../secrets.js';
+import { findBusinessBy } from '../business/store.js';
+import { listDays } from '../jobs/store.js';
+import { calendarOf } from './feed.js';
+
+const DAYS_BACK = 14;
+const DAYS_AHEAD = 366;
+
+/** The private iCalendar feed. Its link is its only key, so a new one revokes the old. */
+export function createCalendarService({ db, clock, links, services }) {
+  const linkOf = ({ calendarToken }) =>
+    calendarToken && links.to(`/calendar/${calendarToken}/jobs.ics`);
+  const setToken = async (business, calendarToken) =>
+    linkOf(await services.business.update(business.id, { calendarToken }));
+
+  async function feed(token) {
+    const business = orNotFound(await findBusinessBy(db, 'calendarToken', token));
+    const today = dayIn(clock.now(), business.timeZone);
+    return calendarOf(
+      business,
+      await listDays(db, business.id, addDays(today, -DAYS_BACK), addDays(today, DAYS_AHEAD)),
+    );
+  }
+
+  return {
+    linkOf,
+    feed,
+    renew: (business) => setToken(business, randomToken()),
+    revoke: (business) => setToken(business, null),
+  };
+}
