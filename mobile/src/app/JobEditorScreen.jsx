@@ -11,14 +11,24 @@ const BLANK = blankJob(null, 0);
 export default function JobEditorScreen({ route: { params = {} } }) {
   const { jobId, fromJobId, refusedWriteId, date = null } = params;
   // Saving discards the refused write while this screen is still closing.
-  const [refused] = useState(useRefusedWrite(refusedWriteId));
+  const stored = useRefusedWrite(refusedWriteId);
+  const [refused, setRefused] = useState(stored);
+  if (stored && !refused) setRefused(stored);
 
-  if (refused) return <JobForm start={refused.job} refused={refused} />;
+  if (refused) return <JobForm key={refused.id} start={refused.job} refused={refused} />;
   if (jobId) {
-    return <WithJob jobId={jobId}>{(job) => <JobForm start={job} editedJob={job} />}</WithJob>;
+    return (
+      <WithJob asOpened jobId={jobId}>
+        {(job) => <JobForm start={job} editedJob={job} />}
+      </WithJob>
+    );
   }
   if (fromJobId) {
-    return <WithJob jobId={fromJobId}>{(job) => <JobForm start={followUpOf(job)} />}</WithJob>;
+    return (
+      <WithJob asOpened jobId={fromJobId}>
+        {(job) => <JobForm start={followUpOf(job)} />}
+      </WithJob>
+    );
   }
   return <JobForm start={{ ...BLANK, scheduledDate: date }} />;
 }

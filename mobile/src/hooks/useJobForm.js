@@ -2,12 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { get, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { isOpen } from '@core/job-status';
 import { isRescheduled, scheduleIssues } from '@core/job-writes';
 import { formatPhone } from '@core/phone';
 import { jobForm } from '@core/schemas/job';
-import { toast } from '@/services/toast';
 import { formResolver } from '@/utils/forms';
 import { formValues } from '@/utils/job-form-values';
 import { useBusiness } from './useBusiness';
@@ -25,15 +23,12 @@ const schemaFor = (country, wasBooked) =>
  * if there is one, and adds a job otherwise.
  */
 export function useJobForm({ start, editedJob, refused }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { country } = useBusiness();
   const { saveJob, editJob, discardRefused } = useJobWrites();
   const { offerMessage } = useCustomerMessage();
-  // Only what differs from the job as it was opened is sent, so other changes to it survive.
-  const [asOpened] = useState(editedJob);
   const [jobId] = useState(() => editedJob?.id ?? refused?.jobId ?? randomUUID());
-  const wasBooked = Boolean((asOpened ?? refused?.job)?.scheduledDate);
+  const wasBooked = Boolean((editedJob ?? refused?.job)?.scheduledDate);
 
   const form = useForm({
     defaultValues: formValues(start, (phone) => formatPhone(phone, country)),
@@ -55,16 +50,17 @@ export function useJobForm({ start, editedJob, refused }) {
   }
 
   async function save(values) {
-    if (!(await (asOpened ? editJob(asOpened, values) : saveJob(jobId, values)))) return;
+    // The form has no field for notes, which a refused write may hold.
+    const storing = editedJob
+      ? editJob(editedJob, values)
+      : saveJob(jobId, { ...values, notes: refused?.job.notes });
+    if (!(await storing)) return;
     leave(showJob);
     if (refused) discardRefused(refused.id);
-    if (asOpened && isOpen(asOpened.status) && isRescheduled(asOpened, values)) {
-      offerMessage(asOpened.scheduledDate ? 'moved' : 'scheduled', { ...asOpened, ...values });
+    if (editedJob && isOpen(editedJob.status) && isRescheduled(editedJob, values)) {
+      offerMessage(editedJob.scheduledDate ? 'moved' : 'scheduled', { ...editedJob, ...values });
     }
   }
 
-  // The field at fault may be scrolled out of sight.
-  const refuse = () => toast.error(t('common:notSaved'), t('errors:code.invalid'));
-
-  return { form, jobId, wasBooked, submit: form.handleSubmit(save, refuse) };
+  return { form, jobId, wasBooked, submit: (onInvalid) => form.handleSubmit(save, onInvalid)() };
 }

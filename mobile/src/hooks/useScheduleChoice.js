@@ -32,10 +32,10 @@ export function useScheduleChoice(job, startingDay) {
   const slot = { scheduledDate: day, windowStart, windowEnd, ...picked };
   const issues = check(jobChanges, slot).error?.issues ?? scheduleIssues(slot, { wasBooked: true });
 
-  async function confirm(close) {
+  async function confirm({ onValid, onInvalid }) {
     setTried(true);
-    if (issues.length > 0) return;
-    close();
+    if (issues.length > 0) return onInvalid();
+    onValid();
     if (!isRescheduled(job, slot)) return;
     if (!(await editJob(job, slot))) return;
     // iOS drops a dialog that opens while the sheet is still on screen.

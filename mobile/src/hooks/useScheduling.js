@@ -29,6 +29,7 @@ export function useOfferedDays(job) {
   return {
     days: days.map((day) => ({
       day,
+      isToday: day === clock.today,
       isPreferred: preferred.includes(day),
       load: loads && loadOn(loads, day),
     })),

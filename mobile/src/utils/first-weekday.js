@@ -1,9 +1,6 @@
 import { getCalendars } from 'expo-localization';
 
-const MONDAY = 1;
+const MONDAY = 2;
 
-/** The day that opens the week in the phone's locale, from 0 for Sunday. Some browsers do not say. */
-export function firstWeekday() {
-  const [calendar] = getCalendars();
-  return calendar.firstWeekday ? calendar.firstWeekday - 1 : MONDAY;
-}
+/** The day that opens the week in the phone's locale, from 0 for Sunday. */
+export const firstWeekday = () => (getCalendars()[0].firstWeekday ?? MONDAY) - 1;

@@ -18,15 +18,23 @@ export default function DayAgenda({ day, query: { data: jobs, error, refetch } }
 
   return (
     <View className="gap-3 p-4">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text role="heading" variant="row" weight="semibold">
-          {format.day(day, 'long')}
-        </Text>
-        {jobs && (
-          <Text tone="muted">
-            {jobs.length > 0 ? t('jobs:count', { count: jobs.length }) : t('jobs:calendar.empty')}
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <View className="shrink">
+          <Text role="heading" variant="row" weight="semibold">
+            {format.day(day, 'long')}
           </Text>
-        )}
+          {jobs && (
+            <Text variant="detail">
+              {jobs.length > 0 ? t('jobs:count', { count: jobs.length }) : t('jobs:calendar.empty')}
+            </Text>
+          )}
+        </View>
+        <Button
+          size="small"
+          icon={Plus}
+          label={t('jobs:add')}
+          onPress={() => navigation.navigate('JobEditor', { date: day })}
+        />
       </View>
       {!jobs && (error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />)}
       {jobs?.length > 0 && (
@@ -36,12 +44,6 @@ export default function DayAgenda({ day, query: { data: jobs, error, refetch } }
           ))}
         </Group>
       )}
-      <Button
-        icon={Plus}
-        variant="outline"
-        label={t('jobs:add')}
-        onPress={() => navigation.navigate('JobEditor', { date: day })}
-      />
     </View>
   );
 }

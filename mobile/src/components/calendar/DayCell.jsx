@@ -12,6 +12,7 @@ export default function DayCell({ day, load, isSelected, isToday, isPast, onPres
   const format = useFormat();
   const spoken = [isToday && t('common:tabs.today'), format.day(day, 'long'), loadLabel(load, t)];
   const ring = isToday ? 'border-black' : 'border-transparent';
+  const restingDot = isPast ? 'bg-outline' : 'bg-link';
   const restingTone = isPast ? 'muted' : 'ink';
 
   return (
@@ -21,10 +22,10 @@ export default function DayCell({ day, load, isSelected, isToday, isPast, onPres
       aria-current={isSelected ? 'date' : undefined}
       accessibilityState={{ selected: isSelected }}
       onPress={onPress}
-      className="min-h-[46px] w-full items-center active:opacity-60"
+      className="w-full items-center active:opacity-60"
     >
       <View
-        className={`h-9 w-9 items-center justify-center rounded-full border-2 ${ring} ${isSelected ? 'bg-black' : 'bg-white'}`}
+        className={`min-h-[46px] w-11 items-center rounded-xl border-2 pt-1 ${ring} ${isSelected ? 'bg-black' : 'bg-white'}`}
       >
         <Text
           maxFontSizeMultiplier={1.3}
@@ -33,14 +34,14 @@ export default function DayCell({ day, load, isSelected, isToday, isPast, onPres
         >
           {Number(day.slice(8))}
         </Text>
-      </View>
-      <View className="mt-0.5 flex-row gap-0.5">
-        {Array.from({ length: Math.min(load?.count ?? 0, MOST_DOTS) }, (_, index) => (
-          <View
-            key={index}
-            className={`h-1.5 w-1.5 rounded-full ${isPast ? 'bg-outline' : 'bg-link'}`}
-          />
-        ))}
+        <View className="flex-row gap-0.5">
+          {Array.from({ length: Math.min(load?.count ?? 0, MOST_DOTS) }, (_, index) => (
+            <View
+              key={index}
+              className={`h-1.5 w-1.5 rounded-full ${isSelected ? 'bg-white' : restingDot}`}
+            />
+          ))}
+        </View>
       </View>
     </Pressable>
   );

@@ -15,7 +15,9 @@ import { shortAddress } from '@/utils/short-address';
 function Fact({ icon: Icon, children }) {
   return (
     <View className="max-w-full flex-row items-center gap-1.5">
-      <Icon size={14} color={colors.muted} />
+      <View>
+        <Icon size={14} color={colors.muted} />
+      </View>
       <Text variant="detail" numberOfLines={1} className="shrink">
         {children}
       </Text>

@@ -8,24 +8,26 @@ export default function NotesCard({ job }) {
   const { t } = useTranslation();
   const { text, error, isUnsaved, type, save } = useJobNotes(job);
   return (
-    <Card>
+    <Card
+      title={t('jobs:detail.notes')}
+      action={
+        <Button
+          size="small"
+          variant="ghost"
+          label={isUnsaved || !text ? t('common:save') : t('common:saved')}
+          disabled={!isUnsaved}
+          onPress={save}
+        />
+      }
+    >
       <Field
         multiline
-        label={t('jobs:detail.notes')}
+        aria-label={t('jobs:detail.notes')}
         hint={t('jobs:detail.notesHint')}
         value={text}
         error={error}
         onChangeText={type}
         onBlur={save}
-      />
-      {/* It stays in place, so that saving on blur moves nothing under the next tap. */}
-      <Button
-        size="small"
-        variant="secondary"
-        className="self-end"
-        label={isUnsaved || !text ? t('common:save') : t('common:saved')}
-        disabled={!isUnsaved}
-        onPress={save}
       />
     </Card>
   );

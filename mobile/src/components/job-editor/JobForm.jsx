@@ -1,10 +1,13 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
 import { JOB_LIMITS } from '@core/job-limits';
 import Button from '@/components/ui/Button';
 import FormField from '@/components/ui/FormField';
 import Notice from '@/components/ui/Notice';
 import Screen from '@/components/ui/Screen';
 import { useJobForm } from '@/hooks/useJobForm';
+import { NO_SLOT } from '@/utils/job-form-values';
 import CustomerFields from './CustomerFields';
 import PlaceFields from './PlaceFields';
 import WhenFields from './WhenFields';
@@ -12,34 +15,49 @@ import WhenFields from './WhenFields';
 export default function JobForm({ start, editedJob, refused }) {
   const { t } = useTranslation();
   const { form, jobId, wasBooked, submit } = useJobForm({ start, editedJob, refused });
+  const content = useRef(null);
+
+  // The form focuses a text field that is at fault, but cannot focus a day or a time.
+  function reveal(errors) {
+    if (Object.keys(errors).every((name) => name in NO_SLOT)) content.current.scrollToEnd();
+  }
 
   return (
     <Screen
+      scroll={false}
       surface="white"
       title={editedJob || refused ? t('jobs:editor.editTitle') : t('jobs:add')}
       footer={
-        <Button label={t('common:save')} busy={form.formState.isSubmitting} onPress={submit} />
+        <Button
+          label={t('common:save')}
+          busy={form.formState.isSubmitting}
+          onPress={() => submit(reveal)}
+        />
       }
     >
-      {refused && (
-        <Notice tone="danger" title={t('common:notSaved')}>
-          {refused.error.message}
-        </Notice>
-      )}
-      <CustomerFields form={form} findsRepeats={!start.customer} />
-      <PlaceFields form={form} />
-      <FormField
-        multiline
-        control={form.control}
-        name="request"
-        label={t('jobs:editor.request')}
-        counter={JOB_LIMITS.request}
-      />
-      <WhenFields
-        form={form}
-        job={editedJob ?? { id: jobId, preferredDays: [] }}
-        mayWait={!wasBooked}
-      />
+      <ScrollView ref={content} keyboardShouldPersistTaps="handled">
+        <View className="gap-4 p-4">
+          {refused && (
+            <Notice tone="danger" title={t('common:notSaved')}>
+              {refused.error.message}
+            </Notice>
+          )}
+          <CustomerFields form={form} findsRepeats={!start.customer} />
+          <PlaceFields form={form} />
+          <FormField
+            multiline
+            control={form.control}
+            name="request"
+            label={t('jobs:editor.request')}
+            counter={JOB_LIMITS.request}
+          />
+          <WhenFields
+            form={form}
+            job={editedJob ?? { id: jobId, preferredDays: [] }}
+            mayWait={!wasBooked}
+          />
+        </View>
+      </ScrollView>
     </Screen>
   );
 }

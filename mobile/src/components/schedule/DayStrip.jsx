@@ -13,7 +13,7 @@ import { loadLabel } from './load-label';
 // Room for the day before the chosen one, which shows that the strip scrolls.
 const LEAD_IN = 112;
 
-function DayChoice({ day, isPreferred, load, selected, ...pressable }) {
+function DayChoice({ day, isToday, isPreferred, load, selected, ...pressable }) {
   const { t } = useTranslation();
   const format = useFormat();
   const ink = selected ? colors.white : colors.ink;
@@ -34,7 +34,7 @@ function DayChoice({ day, isPreferred, load, selected, ...pressable }) {
       <View className="flex-row items-center gap-1">
         {isPreferred && <Star size={14} color={ink} fill={ink} />}
         <Text variant="detail" tone={selected ? 'white' : 'muted'}>
-          {format.day(day, 'weekday')}
+          {isToday ? t('common:tabs.today') : format.day(day, 'weekday')}
         </Text>
       </View>
       <Text weight="semibold" tone={selected ? 'white' : 'ink'}>

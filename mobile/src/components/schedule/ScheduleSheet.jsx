@@ -1,6 +1,6 @@
-import Pencil from 'lucide-react-native/icons/pencil';
-import { useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
 import { isDay } from '@core/scheduling';
 import Button from '@/components/ui/Button';
 import Sheet from '@/components/ui/Sheet';
@@ -17,7 +17,7 @@ export default function ScheduleSheet({ job, day, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { slot, errors, isWaiting, pick, pickDay, confirm } = useScheduleChoice(job, day);
-  const [isCustom, setCustom] = useState(false);
+  const content = useRef(null);
   const hasDay = isDay(slot.scheduledDate);
   const summary = [
     hasDay && format.day(slot.scheduledDate, 'long'),
@@ -25,7 +25,9 @@ export default function ScheduleSheet({ job, day, onClose }) {
   ];
 
   return (
+    // At a fixed height, the days stay under the thumb as their windows change.
     <Sheet
+      scroll={false}
       title={job.scheduledDate ? t('jobs:schedule.move') : t('jobs:schedule.title')}
       onClose={onClose}
       footer={
@@ -38,32 +40,23 @@ export default function ScheduleSheet({ job, day, onClose }) {
             size="large"
             label={t('jobs:schedule.confirm')}
             busy={isWaiting}
-            onPress={() => confirm(onClose)}
+            onPress={() =>
+              confirm({ onValid: onClose, onInvalid: () => content.current.scrollToEnd() })
+            }
           />
         </>
       }
     >
-      <DayStrip job={job} value={slot.scheduledDate} onChange={pickDay} />
-      {isCustom || Object.keys(errors).length > 0 ? (
-        <SlotFields
-          slot={slot}
-          errors={errors}
-          onChange={(changes) => {
-            setCustom(true);
-            pick(changes);
-          }}
-        />
-      ) : null}
-      {hasDay && <WindowChoices job={job} slot={slot} onChange={pick} />}
-      {!isCustom && (
-        <Button
-          size="small"
-          variant="secondary"
-          icon={Pencil}
-          label={t('jobs:schedule.custom')}
-          onPress={() => setCustom(true)}
-        />
-      )}
+      <ScrollView ref={content}>
+        <View className="gap-4 px-4 pb-8 pt-2">
+          <DayStrip job={job} value={slot.scheduledDate} onChange={pickDay} />
+          {hasDay && <WindowChoices job={job} slot={slot} onChange={pick} />}
+          <View className="gap-2 border-t border-line pt-4">
+            <Text variant="overline">{t('jobs:schedule.custom')}</Text>
+            <SlotFields slot={slot} errors={errors} onChange={pick} />
+          </View>
+        </View>
+      </ScrollView>
     </Sheet>
   );
 }

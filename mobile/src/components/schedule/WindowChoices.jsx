@@ -31,7 +31,7 @@ export default function WindowChoices({ job, slot, onChange }) {
                 window.windowStart === slot.windowStart && window.windowEnd === slot.windowEnd
               }
               onPress={() => onChange(window)}
-              className="!px-3"
+              className="min-w-[31.5%] !px-2"
             />
           ))}
         </View>
