@@ -226,10 +226,12 @@ label input {
 }
 
 label span {
-  display: grid;
-  place-items: center;
+  display: flex;
+  align-items: center;
+  justify-content: center;
+  gap: 8px;
   min-height: 44px;
-  padding: 4px 8px;
+  padding: 4px;
   border: 1px solid var(--outline);
   border-radius: 999px;
   text-align: center;
@@ -239,13 +241,22 @@ input:active + span {
   background: var(--ground);
 }
 
-/* The inner ring shows the choice even when the accent is white. */
 input:checked + span {
   border-color: var(--accentInk);
   background: var(--accent);
   color: var(--onAccent);
   font-weight: 700;
-  box-shadow: inset 0 0 0 1px var(--accentInk);
+}
+
+/* A tick shows the choice even when the accent is white. */
+input:checked + span::before {
+  content: '';
+  flex: none;
+  width: 6px;
+  height: 11px;
+  border: solid;
+  border-width: 0 2px 2px 0;
+  transform: translateY(-2px) rotate(45deg);
 }
 
 input:focus-visible + span {

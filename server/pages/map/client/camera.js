@@ -8,6 +8,8 @@ const PADDING = { top: 72, right: 52, bottom: 48, left: 52 };
 // The padding has room for a move of this share of the framed distance, so the view can rest.
 const DRIFT_SHARE = 0.09;
 const MIN_DRIFT_METRES = 20;
+// The view also held where the van glided from. Only after a long glide is it worth closing in.
+const PASSING_PATIENCE = 5;
 
 /** Keeps the van and the door in view, until the viewer takes the map over. */
 export function createCamera(surface, onFollowingChange) {
@@ -33,7 +35,9 @@ export function createCamera(surface, onFollowingChange) {
       MIN_DRIFT_METRES,
       metresBetween(points[0], points.at(-1)) * DRIFT_SHARE,
     );
-    return points.some((point, index) => metresBetween(point, wanted.points[index]) > allowed);
+    const hasMoved = (key, metres) =>
+      framed[key].some((point, index) => metresBetween(point, wanted[key][index]) > metres);
+    return hasMoved('points', allowed) || hasMoved('passing', allowed * PASSING_PATIENCE);
   }
 
   function setFollowing(value) {
