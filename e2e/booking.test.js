@@ -126,7 +126,7 @@ test('field case 10: a window booked before the clocks change stays 09:00–11:0
   await tap(app, 'Schedule');
   await app.getByRole('textbox', { name: 'Day' }).fill('2027-03-29');
   await app.getByLabel('From', { exact: true }).fill('09:00');
-  await shown(app, /Monday,? 29 March · 09:00–11:00/);
+  await shown(app, /Mon,? 29 Mar · 09:00–11:00/);
   await confirmAndReturn(app);
 
   await openTab(app, 'Calendar');

@@ -1,4 +1,4 @@
-// The parts of Job Detail that need a real browser: gestures, the map, time inputs and a reload.
+// The parts of Job Detail and the Calendar that need a real browser: gestures, layout and a reload.
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 import { addDays, dayIn } from '#core/calendar-days.js';
 import { book, makePhoto } from '../test/booking.js';
@@ -81,6 +81,20 @@ test('custom times refuse an end before the start, and book over another job wit
   await expect
     .poll(stored)
     .toMatchObject({ scheduledDate: day, windowStart: '18:30', windowEnd: '19:15' });
+});
+
+test('in Arabic the month runs right to left, from Saturday', async () => {
+  const owner = await server.newOwner({ country: 'EG' });
+  const path = 'calendar?date=2027-03-10';
+  const app = await openOwnerApp(browser, server, { owner, path, locale: 'ar-EG' });
+  await app.getByRole('heading', { name: 'مارس 2027' }).waitFor();
+  const boxOf = (name) => app.getByRole('button', { name }).boundingBox();
+  const [saturday, friday] = await Promise.all([
+    boxOf(/السبت.* 6 مارس/),
+    boxOf(/الجمعة.* 12 مارس/),
+  ]);
+  expect(saturday.y).toBe(friday.y);
+  expect(saturday.x).toBeGreaterThan(friday.x);
 });
 
 test('half-typed notes survive the app being closed', async () => {

@@ -1,9 +1,7 @@
-import { getLocales } from 'expo-localization';
-
 const MONDAY = 1;
 
 /** In a browser expo-localization never knows it. Intl does, except in Firefox; its Sunday is 7. */
 export function firstWeekday() {
-  const locale = new Intl.Locale(getLocales()[0].languageTag);
+  const locale = new Intl.Locale(new Intl.DateTimeFormat().resolvedOptions().locale);
   return ((locale.getWeekInfo?.() ?? locale.weekInfo)?.firstDay ?? MONDAY) % 7;
 }

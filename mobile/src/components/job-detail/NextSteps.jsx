@@ -38,7 +38,6 @@ export default function NextSteps({ job, onSchedule }) {
     start: {
       label: t('status:action.start'),
       icon: Play,
-      busy: startingJobId === job.id,
       onPress: () => start(job),
       beside: route,
     },
@@ -64,7 +63,8 @@ export default function NextSteps({ job, onSchedule }) {
   return (
     <View className="flex-row flex-wrap gap-2">
       {beside && <Button size="large" variant="secondary" className="grow" {...beside} />}
-      <Button size="large" className="grow-[2]" {...main} />
+      {/* Start turns into Arrived under the same thumb, so the button stays busy across the change. */}
+      <Button size="large" busy={startingJobId === job.id} className="grow-[2]" {...main} />
     </View>
   );
 }

@@ -28,7 +28,7 @@ function RepeatCustomers({ control, name, onPick }) {
           label={customer.name}
           detail={[format.phone(customer.phone), customer.lastJob && shortAddress(customer.lastJob)]
             .filter(Boolean)
-            .join(' · ')}
+            .join('\n')}
           onPress={() => onPick(customer)}
         />
       ))}

@@ -18,11 +18,24 @@ export default function ScheduleSheet({ job, day, onClose }) {
   const format = useFormat();
   const { slot, errors, isWaiting, pick, pickDay, confirm } = useScheduleChoice(job, day);
   const content = useRef(null);
+  const hasUsedFields = useRef(false);
   const hasDay = isDay(slot.scheduledDate);
   const summary = [
-    hasDay && format.day(slot.scheduledDate, 'long'),
+    hasDay && format.day(slot.scheduledDate),
     slot.windowStart && slot.windowEnd && format.window(slot.windowStart, slot.windowEnd),
   ];
+  const showTimeFields = () => content.current.scrollToEnd();
+
+  // A warning makes the footer taller, and must not cover the times that caused it.
+  function keepFieldsInView() {
+    if (hasUsedFields.current) showTimeFields();
+    hasUsedFields.current = false;
+  }
+
+  function pickCustom(changes) {
+    hasUsedFields.current = true;
+    pick(changes);
+  }
 
   return (
     // At a fixed height, the days stay under the thumb as their windows change.
@@ -40,20 +53,18 @@ export default function ScheduleSheet({ job, day, onClose }) {
             size="large"
             label={t('jobs:schedule.confirm')}
             busy={isWaiting}
-            onPress={() =>
-              confirm({ onValid: onClose, onInvalid: () => content.current.scrollToEnd() })
-            }
+            onPress={() => confirm({ onValid: onClose, onInvalid: showTimeFields })}
           />
         </>
       }
     >
-      <ScrollView ref={content}>
+      <ScrollView ref={content} onLayout={keepFieldsInView}>
         <View className="gap-4 px-4 pb-8 pt-2">
           <DayStrip job={job} value={slot.scheduledDate} onChange={pickDay} />
           {hasDay && <WindowChoices job={job} slot={slot} onChange={pick} />}
           <View className="gap-2 border-t border-line pt-4">
             <Text variant="overline">{t('jobs:schedule.custom')}</Text>
-            <SlotFields slot={slot} errors={errors} onChange={pick} />
+            <SlotFields slot={slot} errors={errors} onChange={pickCustom} />
           </View>
         </View>
       </ScrollView>

@@ -5,6 +5,19 @@ import Text from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { useFreeWindows } from '@/hooks/useScheduling';
 
+const ONE_LINE = '09:00–11:00'.length;
+
+/** Three to a row, so a 12-hour window takes two lines. */
+function WindowChip({ window: { windowStart, windowEnd }, ...chip }) {
+  const format = useFormat();
+  const text = format.window(windowStart, windowEnd);
+  const lines =
+    text.length <= ONE_LINE
+      ? { label: text }
+      : { label: format.time(windowStart), detail: `–${format.time(windowEnd)}` };
+  return <ChoiceChip aria-label={text} className="min-w-[31%] !px-2" {...lines} {...chip} />;
+}
+
 /** The free windows on `slot`'s day, above that day's other jobs. */
 export default function WindowChoices({ job, slot, onChange }) {
   const { t } = useTranslation();
@@ -24,14 +37,13 @@ export default function WindowChoices({ job, slot, onChange }) {
           className="flex-row flex-wrap gap-2"
         >
           {windows.map((window) => (
-            <ChoiceChip
+            <WindowChip
               key={window.windowStart}
-              label={format.window(window.windowStart, window.windowEnd)}
+              window={window}
               selected={
                 window.windowStart === slot.windowStart && window.windowEnd === slot.windowEnd
               }
               onPress={() => onChange(window)}
-              className="min-w-[31.5%] !px-2"
             />
           ))}
         </View>
