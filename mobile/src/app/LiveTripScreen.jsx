@@ -1,4 +1,4 @@
-import Check from 'lucide-react-native/icons/check';
+import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,7 +26,7 @@ function TripUnderWay({ trip, job }) {
     <View className="flex-row flex-wrap gap-2">
       <Button
         size="large"
-        variant="outline"
+        variant="secondary"
         icon={Navigation}
         label={t('status:action.route')}
         onPress={() => openRoute(job)}
@@ -34,7 +34,7 @@ function TripUnderWay({ trip, job }) {
       <Button
         size="large"
         className="grow"
-        icon={Check}
+        icon={MapPinCheck}
         label={t('status:action.arrive')}
         onPress={actions.arrive}
       />

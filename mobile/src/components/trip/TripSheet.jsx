@@ -1,4 +1,7 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Phone from 'lucide-react-native/icons/phone';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import Button from '@/components/ui/Button';
@@ -13,12 +16,13 @@ import { StandingNotices, TroubleNotices } from './TripNotices';
 /** The white panel over the map. `actions` come from `useTripActions`. */
 export default function TripSheet({ trip, job, actions, onLayout }) {
   const { t } = useTranslation();
+  const [isOpen, setOpen] = useState(true);
   return (
     <View
       onLayout={onLayout}
-      className="absolute inset-x-0 bottom-0 max-h-[62%] rounded-t-2xl border border-b-0 border-line bg-white"
+      className="absolute inset-x-0 bottom-0 max-h-[72%] rounded-t-2xl border border-b-0 border-line bg-white"
     >
-      <View className="flex-row items-center gap-3 px-4 pb-2 pt-3">
+      <View className="flex-row items-center gap-1 pb-2 pe-1 ps-4 pt-3">
         <EtaHeadline />
         <IconButton
           icon={Phone}
@@ -26,8 +30,14 @@ export default function TripSheet({ trip, job, actions, onLayout }) {
           variant="soft"
           onPress={() => call(job.customer.phone)}
         />
+        <IconButton
+          icon={isOpen ? ChevronDown : ChevronUp}
+          label={t('trip:details')}
+          aria-expanded={isOpen}
+          onPress={() => setOpen(!isOpen)}
+        />
       </View>
-      <ScrollView>
+      <ScrollView style={!isOpen && { display: 'none' }}>
         <View className="gap-3 px-4 pb-3">
           <TroubleNotices onText={() => actions.sendLink('sms')} onShareHere={actions.shareHere} />
           <View>

@@ -3,6 +3,7 @@ import { STALE_AFTER_MS } from '@core/countdown';
 import { closeTrip, useTrip } from '@/stores/trip';
 import { api } from '../api';
 import { onLive, sendLive } from '../live';
+import { putOffPauseAlert } from './pause-alert';
 
 const ACK_WITHIN_MS = 3000;
 // Shorter than the time between pings, so that a dead connection holds up no newer one.
@@ -49,34 +50,36 @@ const isSharing = (tripId) => {
 
 function noteDelivered(ping) {
   const now = Date.now();
-  useTrip.setState(({ waitingPing, lastSharedAt, pauseMs }) => ({
-    waitingPing: waitingPing === ping ? null : waitingPing,
+  useTrip.setState(({ waitingPing: newest, lastSharedAt, pauseMs }) => ({
+    waitingPing: newest === ping ? null : newest,
     lastSharedAt: now,
     pauseMs: now - lastSharedAt > STALE_AFTER_MS ? now - lastSharedAt : pauseMs,
   }));
+  return putOffPauseAlert();
 }
 
 async function deliver(tripId, ping) {
   let answer = AppState.currentState === 'active' ? await sendBySocket(tripId, ping) : null;
   if (!answer && isSharing(tripId)) answer = await sendByHttp(tripId, ping);
   if (answer?.ended) closeTrip(tripId);
-  else if (answer && isSharing(tripId)) noteDelivered(ping);
+  else if (answer && isSharing(tripId)) await noteDelivered(ping);
 }
+
+const waitingPing = () => useTrip.getState().waitingPing;
 
 /** Tries the waiting ping, and any newer one that takes its place meanwhile. It never rejects. */
 async function deliverNewest() {
-  let tried = null;
-  for (;;) {
-    const { trip, waitingPing } = useTrip.getState();
-    if (!waitingPing || waitingPing === tried) return;
-    tried = waitingPing;
-    await deliver(trip.id, waitingPing);
-  }
+  let tried;
+  do {
+    tried = waitingPing();
+    await deliver(useTrip.getState().trip.id, tried);
+  } while (waitingPing() && waitingPing() !== tried);
+  sending = null;
 }
 
-export function sendWaitingPing() {
-  sending ??= deliverNewest().finally(() => (sending = null));
-  return sending;
+export async function sendWaitingPing() {
+  if (waitingPing()) sending ??= deliverNewest();
+  await sending;
 }
 
 /** Only the newest ping is kept: after an outage the customer needs the van, not its past. */

@@ -4,6 +4,7 @@ import { useSession } from '@/stores/session';
 import { NO_TRIP, closeTripIfExpired, restoreTrip, useTrip } from '@/stores/trip';
 import { log } from '../log';
 import { readAccess } from './access';
+import { cancelPauseAlert, putOffPauseAlert } from './pause-alert';
 import { sendPing } from './ping-sender';
 import { currentLocation, startUpdates, stopUpdates } from './updates';
 
@@ -66,6 +67,7 @@ function stopTracking() {
   return inTurn(async () => {
     isRunning = false;
     await stopUpdates().catch((error) => log.error('Tracking did not stop', error.message));
+    await cancelPauseAlert();
   });
 }
 
@@ -94,7 +96,10 @@ export function startTracking({ restart = false } = {}) {
     }
     if (!isStillSharing()) return false;
     useTrip.setState({ hasFailedToShare: !isRunning });
-    if (isRunning) awaitSilence();
+    if (isRunning) {
+      awaitSilence();
+      putOffPauseAlert();
+    }
     return isRunning;
   });
 }

@@ -17,6 +17,9 @@ import {
 } from './refusals';
 import { createTrip } from './server';
 
+// Arrived takes Start's place, and cannot be undone, so the button outlasts a double tap.
+const DOUBLE_TAP_MS = 700;
+
 /** The job to drive to, or null if the owner backs out. */
 async function settlePin(job) {
   if (isPinExact(job)) return job;
@@ -93,6 +96,7 @@ async function runStart(tapped, messages) {
 export async function startTrip(job, messages) {
   if (useTripActivity.getState().startingJobId) return;
   useTripActivity.setState({ startingJobId: job.id });
+  const doubleTapOver = new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
   try {
     await runStart(job, messages);
   } catch (error) {
@@ -100,6 +104,7 @@ export async function startTrip(job, messages) {
     toast.error(i18n.t('trip:notStarted'), errorMessage(error));
     refreshJobs();
   } finally {
+    await doubleTapOver;
     useTripActivity.setState({ startingJobId: null });
   }
 }
