@@ -12,6 +12,8 @@ const SAMPLE_TRIES = 20;
 /** The address index of a region, on the calling thread. The server uses `openPlaces`. */
 export function openAddressIndex({ dir, id: regionId }) {
   const db = new Database(join(dir, PLACES_FILE), { readonly: true, fileMustExist: true });
+  // The file never changes, so keep the read lock instead of taking it for every statement.
+  db.pragma('locking_mode = exclusive');
   const style = db.prepare('select * from style').get();
   const houses = openHouses(db, style);
   const search = createSearch(db, houses);

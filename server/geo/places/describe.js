@@ -18,11 +18,14 @@ export function describe({ place, number, postcode, before, after, typed }, { ho
   }
 
   function parts() {
-    const [ownPostcode] = JSON.parse(place.postcodes);
-    if (typed) return [typed, locality(unlessIn(typed, place.town), unlessIn(typed, ownPostcode))];
+    if (typed)
+      return [typed, locality(unlessIn(typed, place.town), unlessIn(typed, place.postcode))];
     if (place.kind === KIND.postcode) return [locality(place.town, place.name)];
-    if (place.kind === KIND.town) return [place.name, locality(place.town, ownPostcode)];
-    return [streetLine(), locality(unlessIn(after, place.town), unlessIn(after, postcode)), after];
+    if (place.kind === KIND.town) return [place.name, locality(place.town, place.postcode)];
+    // `after` is a town or postcode as typed, which the map could not confirm.
+    const town = unlessIn(after, place.town);
+    const code = /\p{Nd}/u.test(after) ? '' : postcode;
+    return [streetLine(), ...(town ? [locality(town, code), after] : [locality(after, code)])];
   }
 
   const found = number ? houses.find(place, number) : [];

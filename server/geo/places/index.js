@@ -10,7 +10,8 @@ export function openPlaces({ id, dir }) {
     minThreads: 1,
     maxThreads: 1,
     maxQueue: MOST_WAITING,
-    resourceLimits: { maxYoungGenerationSizeMb: 8 },
+    // A search keeps nothing, so a small heap only makes V8 collect sooner.
+    resourceLimits: { maxYoungGenerationSizeMb: 8, maxOldGenerationSizeMb: 96 },
   });
   const call =
     (method) =>

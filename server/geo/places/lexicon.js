@@ -17,6 +17,7 @@ const STREET_TYPES = groups(`street st str, road rd, avenue ave av, lane ln, dri
   sokak sokagi sok sk, caddesi cadde cad cd, bulvari bulvar blv bulv, mahallesi mahalle mah mh
   jalan jl jln, gang gg, улица ул, проспект пр просп пркт прт, переулок пер, бульвар бул бр б
   проезд пр прд, шоссе ш, площадь пл, набережная наб, тупик туп, микрораион мкр мкрн
+  ulitsa ul, prospekt pr, pereulok per, proezd pr, shosse sh, vulitsya vul
   вулиця вул, провулок пров, площа пл, شارع ش, طريق, मार्ग, रोड`);
 
 const SHORT_FORMS = groups(`saint st, sainte ste, sankt st, san s, santa sta s, santo sto s, sao s
@@ -30,7 +31,7 @@ const SHORT_FORMS = groups(`saint st, sainte ste, sankt st, san s, santa sta s, 
 /** Words that an address may have or lack: articles, and labels such as "no." */
 const FILLERS = new Set(
   `the of and at de del della dei di da do das dos du des d la le les l el los las y e a o
-  van der den het no nr n num numero number casa г город д дом м буд будинок رقم 号 號 番 地 번 지`.split(
+  van der den het no nr n num numero number casa г город д дом вл м буд будинок رقم 号 號 番 地 번 지`.split(
     /\s+/,
   ),
 );
@@ -55,6 +56,8 @@ for (const [full, ...shorts] of [...STREET_TYPES, ...SHORT_FORMS]) {
 }
 
 export const isStreetType = (word) => TYPE_WORDS.has(word);
+/** Whether a token shows that a street address is being typed: a number, or a word like "Road". */
+export const isStreetSign = ({ word }) => /\d/.test(word) || isStreetType(word);
 export const isFiller = (word) => FILLERS.has(word);
 
 /** Other words that may stand for this one: "rd" and "road", "landstr" and "landstrasse". */

@@ -2,15 +2,12 @@
 // edits one can reach only what a search would offer. Its checksum covers the region's id, so an
 // id from another region is refused instead of pointing at whatever has that row there.
 import { createHash } from 'node:crypto';
-import * as z from 'zod';
 import { tidyLine } from '#core/text.js';
 
 export const LONGEST_QUERY = 200;
 
-const text = z
-  .string()
-  .refine((value) => value === tidyLine(value) && value.length <= 2 * LONGEST_QUERY);
-const contents = z.tuple([z.int(), text, text, text, text, text]);
+const isTidy = (text) =>
+  typeof text === 'string' && text === tidyLine(text) && text.length <= 2 * LONGEST_QUERY;
 
 const checksum = (regionId, body) =>
   createHash('sha256').update(`${regionId}.${body}`).digest('base64url').slice(0, 10);
@@ -33,8 +30,10 @@ function parseJson(json) {
 export function fromPlaceId(regionId, placeId) {
   const body = placeId.slice(10);
   if (placeId !== `${checksum(regionId, body)}${body}`) return null;
-  const { data } = contents.safeParse(parseJson(Buffer.from(body, 'base64url').toString()));
-  if (!data) return null;
-  const [id, number, postcode, before, after, typed] = data;
-  return { id, number, postcode, before, after, typed };
+  const parts = parseJson(Buffer.from(body, 'base64url').toString());
+  if (!Array.isArray(parts)) return null;
+  const [id, number, postcode, before, after, typed] = parts;
+  const isWellFormed =
+    Number.isInteger(id) && [number, postcode, before, after, typed].every(isTidy);
+  return isWellFormed ? { id, number, postcode, before, after, typed } : null;
 }

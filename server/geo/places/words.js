@@ -4,7 +4,7 @@ import { splitCompound } from './lexicon.js';
 // These scripts leave out spaces, or vary them, so each character counts as a word.
 const UNSPACED = String.raw`[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}ー]`;
 const LETTER = String.raw`[[\p{L}\p{M}]--${UNSPACED}]`;
-const ORDINAL_ENDING = String.raw`(?:st|nd|rd|th|\.?[ºª]|-?(?:ая|[оыи]й|го|я|й)|-[еаa](?=\s\p{L}{4}))`;
+const ORDINAL_ENDING = String.raw`(?:st|nd|rd|th|\.?[ºª]|-?(?:ая|[оыи]й|го|я|й))`;
 const TOKEN = new RegExp(
   [
     String.raw`(?<block>[\p{Nd}一二三四五六七八九十]{1,3})丁目`,
@@ -78,8 +78,13 @@ export function formsOf(words) {
   return forms;
 }
 
-const SPELLED_OUT = { ä: 'ae', ö: 'oe', ü: 'ue', ø: 'oe', å: 'aa' };
+const SPELLED_OUT = Object.fromEntries(
+  `äae öoe üue øoe åaa аa бb вv гg ґg дd еe ёe єye жzh зz иi іi їyi йy кk лl мm нn оo пp рr сs тt уu фf
+  хkh цts чch шsh щshch ъ ыy ь эe юyu яya`
+    .split(/\s+/)
+    .map((pair) => [pair[0], pair.slice(1)]),
+);
 
-/** "Mühle" as it is typed on a keyboard without those letters: "muehle". */
+/** A name as it is typed on a plain Latin keyboard: "muehle" for "Mühle", "moskva" for "Москва". */
 export const spellOut = (name) =>
-  name.toLowerCase().replace(/[äöüøå]/g, (letter) => SPELLED_OUT[letter]);
+  name.toLowerCase().replace(/[^ -~]/g, (letter) => SPELLED_OUT[letter] ?? letter);

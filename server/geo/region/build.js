@@ -10,7 +10,7 @@ import { RegionError } from './region-error.js';
 import { readIfPresent } from './shelf.js';
 
 /** Raise it whenever a builder's output or the demo town changes: older folders are then not used. */
-export const REGION_FORMAT = 1;
+export const REGION_FORMAT = 2;
 
 const MANIFEST = 'region.json';
 

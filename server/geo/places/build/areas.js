@@ -18,8 +18,8 @@ export function writeAreas(db, { addPlace, locate }) {
       const middle = middlemost(anchors.length > 0 ? anchors : sightings);
       const around = locate(middle);
       const { key } = sightings[0];
-      // A district is shown with its town. Only districts go unmentioned by any street.
-      const isDistrict = sightings.every(({ aliases }) => aliases !== null);
+      // A place that no street calls its town is a district, and is shown with its town.
+      const isDistrict = sightings.every(({ isMapped }) => isMapped);
       const parent = isDistrict && keyOf(around.town) !== key ? around.town : '';
       addPlace({
         ...middle,
@@ -28,7 +28,8 @@ export function writeAreas(db, { addPlace, locate }) {
         name: commonest('name')[0],
         town: commonest('town')[0] ?? parent,
         aliases: commonest('aliases').flatMap(splitList),
-        postcodes: commonest('postcode').slice(0, 1),
+        postcode: commonest('postcode')[0],
+        postcodes: [],
         wider: around.names,
         size: sightings.reduce((sum, { size }) => sum + size, 0),
       });
@@ -36,6 +37,6 @@ export function writeAreas(db, { addPlace, locate }) {
   }
 
   // A town shows a postcode only where that tells it from another of its name.
-  db.exec(`update places set postcodes = '[]' where kind = ${KIND.town} and key in (
+  db.exec(`update places set postcode = null where kind = ${KIND.town} and key in (
     select key from places where kind = ${KIND.town} group by key having count(*) = 1)`);
 }

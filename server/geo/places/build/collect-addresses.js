@@ -23,7 +23,11 @@ function streetOf(tags) {
 
 function numbersOf(tags) {
   const { 'addr:housenumber': number, 'addr:block_number': block } = tags;
-  if (!number) return tags['addr:housename'] ? [tags['addr:housename']] : [];
+  if (!number) {
+    // With no number or name, it still shows where a street, town or postcode is.
+    const isPlaced = tags['addr:street'] || tags['addr:city'] || tags['addr:postcode'];
+    return tags['addr:housename'] || isPlaced ? [tags['addr:housename'] ?? ''] : [];
+  }
   if (block) return [`${block}-${number}`];
   // Czech and Slovak houses also go by the second half of "1234/5".
   return splitNumbers(`${number};${tags['addr:streetnumber'] ?? ''}`);

@@ -40,7 +40,7 @@ export async function collect(db, pbfPath, { scratchDir, onProgress }) {
   function addTown(tags, point, isAnchor) {
     const size = Number.parseInt(tags.population, 10) || SETTLEMENTS.get(tags.place)?.size || 0;
     const town = { ...named(tags.name), ...point, aliases: aliasesOf(tags) };
-    addArea({ ...town, kind: KIND.town, size, isAnchor });
+    addArea({ ...town, kind: KIND.town, size, isMapped: 1, isAnchor });
   }
 
   function addRoad({ tags, points }) {

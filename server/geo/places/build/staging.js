@@ -11,10 +11,11 @@ export const STAGING_SCHEMA = `
   );
   create index staging.numbered_by_ref on points (ref) where ref is not null;
 
-  -- Sightings of towns and postcodes. An anchor is the map's own point for the place.
+  -- Sightings of towns and postcodes. It is mapped if the place is an element of its own, not a
+  -- tag of an address, and an anchor if that element is a point.
   create table staging.areas (
     kind integer, key text, name text, aliases text, town text, postcode text,
-    size integer, isAnchor integer, lat real, lng real
+    size integer, isMapped integer, isAnchor integer, lat real, lng real
   );
 
   -- What lies around a point: settlements with a radius, and boundaries with a ring.

@@ -9,6 +9,8 @@ const STREET_GAP_DEGREES = 0.012;
 const SAME_TOWN_METRES = 1000;
 const MOST_COMPARED = 60;
 const MOST_POSTCODES = 60;
+const FEWEST_SHARING = 3;
+const SHARING_SHARE = 0.9;
 const MOST_WIDER_NAMES = 8;
 const LOCATED_CELLS_A_DEGREE = 400;
 
@@ -45,6 +47,13 @@ function distinctHouses(points) {
   });
 }
 
+/** The postcode of nearly every house, which a house that lacks one can be assumed to share. */
+function sharedPostcode(houses) {
+  const [commonest] = byFrequency(houses.map(({ postcode }) => postcode));
+  const count = houses.filter(({ postcode }) => postcode === commonest).length;
+  return count >= Math.max(FEWEST_SHARING, houses.length * SHARING_SHARE) ? commonest : null;
+}
+
 /** Writes each street of each town with its houses, and stages the towns and postcodes they name. */
 export function writeStreets(db, { addPlace, locate, onProgress }) {
   const addHouse = inserter(db, 'houses');
@@ -78,6 +87,7 @@ export function writeStreets(db, { addPlace, locate, onProgress }) {
       name,
       town,
       aliases: [...otherNames, ...listed(points, 'aliases')],
+      postcode: sharedPostcode(houses) ?? around.postcode,
       postcodes: postcodes.slice(0, MOST_POSTCODES),
       wider: [...listed(points, 'wider').slice(0, MOST_WIDER_NAMES), ...around.names],
       numbers: houses.flatMap(({ low, high }) => [low, high]).filter((value) => value >= 0),
@@ -86,6 +96,12 @@ export function writeStreets(db, { addPlace, locate, onProgress }) {
     const place = addPlace(street);
     for (const house of houses) addHouse({ ...house, place });
     stageAreas(street, points);
+  }
+
+  // A shop may give its town and no street, and on a sparse map be the only sign of that town.
+  const streetless = db.prepare(`select * from staging.points where key = ''`);
+  for (const point of streetless.iterate()) {
+    stageAreas({ ...point, postcodes: byFrequency([point.postcode]), size: 1 }, [point]);
   }
 
   const total = db.prepare('select max(rowid) from staging.points').pluck().get();

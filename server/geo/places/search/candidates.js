@@ -2,31 +2,23 @@ import { cellsAround } from '../grid.js';
 import { isKnown } from './terms.js';
 
 const PAGE = 24;
-const LONGEST_INDEXED_START = 5;
 
 const anyOf = (phrases) => `(${phrases.join(' OR ')})`;
 
 // Indexed words hold only letters, marks and digits, so none needs escaping.
-function phrasesOf({ words, starts, isType }) {
-  // Expanding "strasse*" would read a third of the index to add nothing.
-  const useful = [...starts.keys()].filter(
-    (start) => !(isType && start.length > LONGEST_INDEXED_START && words.has(start)),
-  );
-  const whole = [...words.keys()].filter((word) => !useful.some((start) => word.startsWith(start)));
-  return [...whole.map((word) => `"${word}"`), ...useful.map((start) => `"${start}"*`)];
+function phrasesOf({ words, starts }) {
+  const begun = [...starts.keys()];
+  const whole = [...words.keys()].filter((word) => !begun.some((start) => word.startsWith(start)));
+  return [...whole.map((word) => `"${word}"`), ...begun.map((start) => `"${start}"*`)];
 }
 
-/** Every term in the name or the area, and some telling one in the name. */
+/** Every term, in the name or the area. If only one is more than a "Road", it is in the name. */
 function matchAll(terms) {
   const telling = terms.filter(({ isType }) => !isType);
-  if (terms.length === 1) return `name:${anyOf(phrasesOf(terms[0]))}`;
-  if (telling.length === 1) {
-    return terms
-      .map((term) => `${term.isType ? '{name area}' : 'name'}:${anyOf(phrasesOf(term))}`)
-      .join(' AND ');
-  }
-  const each = terms.map((term) => `{name area}:${anyOf(phrasesOf(term))}`);
-  return each.join(' AND ');
+  const isInName = (term) => terms.length === 1 || (telling.length === 1 && term === telling[0]);
+  return terms
+    .map((term) => `${isInName(term) ? 'name' : '{name area}'}:${anyOf(phrasesOf(term))}`)
+    .join(' AND ');
 }
 
 /** Finds the names worth scoring. However common the words, it reads only a few short pages. */

@@ -16,21 +16,27 @@ export function choicesAt({ place, match, number }, query, houses) {
   const postcodes = JSON.parse(place.postcodes);
   const typedKey = query.tokens.map(({ word }) => word).join('');
   const typedPostcode = match.namesArea && postcodes.find((code) => typedKey.includes(keyOf(code)));
-  const lead = textOf(query, match.before);
+  // Words before the street are a house name, unless they are a postcode.
+  const isPostcodeFirst = match.before.length === 1 && /^\d{4,}$/.test(match.before[0].word);
+  const lead = isPostcodeFirst ? '' : textOf(query, match.before);
+  const tail = textOf(query, isPostcodeFirst ? match.before : match.after);
+  const withPostcode = (postcode) => ({
+    postcode,
+    // What follows a full address is a country or a slip. Otherwise it is what the map lacks.
+    after: place.town && postcode ? '' : tail,
+  });
   const base = {
     place,
     cost: match.cost,
     before: joinParts([query.flat, lead]),
-    // What follows a full address is a country or a slip. Otherwise it is what the map lacks.
-    after: place.town && postcodes.length > 0 ? '' : textOf(query, match.after),
-    postcode: typedPostcode || (postcodes.length === 1 ? postcodes[0] : ''),
+    ...withPostcode(typedPostcode || place.postcode),
   };
-  if (place.kind !== KIND.street) return [base];
+  if (place.kind !== KIND.street) return [{ place, cost: match.cost }];
 
   const at = (house, cost) => ({
     ...base,
     number: house.number,
-    postcode: house.postcode || base.postcode,
+    ...withPostcode(house.postcode || base.postcode),
     cost: base.cost + cost + (house.postcode === typedPostcode ? 0 : COST.otherPostcode),
   });
   if (!number) {

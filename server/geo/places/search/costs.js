@@ -19,6 +19,7 @@ export const COST = {
   untypedEnd: 0.5,
   skippedWord: 1.6,
   outOfOrder: 0.2,
+  otherSpelling: 0.05,
 
   // The house number
   withinRange: 0.4,

@@ -1,7 +1,8 @@
 // Scores one place against one reading of the query.
 import { isFiller, isStreetType } from '../lexicon.js';
-import { formsOf, isUnspaced } from '../words.js';
+import { formsOf } from '../words.js';
 import { COST } from './costs.js';
+import { standsApart } from './left-over.js';
 import { costAs } from './terms.js';
 
 const cheapestIn = (term, words) =>
@@ -14,7 +15,9 @@ function assign(terms, words, place) {
   const options = [];
   for (const term of terms) {
     for (const span of forms) {
-      const cost = costAs(term, span.form);
+      // Only the last word typed can stop part of the way through a run of words.
+      const isWholeOnly = span.to - span.from > 1 && !term.isLast;
+      const cost = isWholeOnly ? (term.words.get(span.form) ?? Infinity) : costAs(term, span.form);
       if (cost < Infinity) options.push({ term, cost, span });
     }
     const cost = Math.min(
@@ -46,76 +49,67 @@ function untypedCost(word, isAtEnd) {
   return isAtEnd ? COST.untypedEnd : COST.skippedWord;
 }
 
-/**
- * Words that match nothing may stand before or after the street and number, as a house name or an
- * unknown town. Touching the name they would make it another street: Kiln Meadow is not Meadow.
- */
-function standApart(leftOver, { first, last, nameFirst, nameLast, number, words, tokens }) {
-  return leftOver.every(({ token }) => {
-    if (token.index > first && token.index < last) return false;
-    if (token.index < first) {
-      const isSeparated = tokens.slice(token.index + 1, first + 1).some((each) => each.afterComma);
-      return isSeparated || first !== nameFirst || isUnspaced(token.word);
-    }
-    const isSeparated = tokens.slice(last + 1, token.index + 1).some((each) => each.afterComma);
-    return isSeparated || last !== nameLast || (Boolean(number) && words.length > 1);
-  });
+function nameCost(words, used, inName) {
+  const lastUsed = used.lastIndexOf(true);
+  const isShuffled = inName.some(({ span }, at) => span.from < inName[at - 1]?.span.from);
+  return words.reduce(
+    (sum, word, at) => sum + (used[at] ? 0 : untypedCost(word, at > lastUsed)),
+    isShuffled ? COST.outOfOrder : 0,
+  );
 }
 
 /**
  * Null if the place does not fit. Otherwise its `cost`; `isGuess` if the typed name was changed;
- * `namesArea` if its town or postcode was typed; and the `leftOver` tokens `before` and `after`.
+ * `namesArea` if its town or postcode was typed; `nameAt`, the name's first token; and the tokens
+ * `before` and `after` the address, if some of them match nothing.
  */
-export function matchPlace(place, terms, number, { tokens }) {
+export function matchPlace(place, terms, number, { text, tokens }) {
   const words = place.words.split(' ');
   const { matches, chosen, used } = assign(terms, words, place);
   const inName = matches.filter(({ span }) => span);
   if (inName.length === 0) return null;
+  const untyped = words.filter((word, at) => !used[at] && !isFiller(word));
+  const isChanged = inName.some(({ cost }) => cost >= COST.cutShort);
+  // "Rua" alone may begin any street, but "Rua Lisboa" is not every Rua in Lisboa.
   const hasOnlyTypes =
-    words.some(isTelling) && !words.some((word, at) => used[at] && isTelling(word));
-  if (
-    hasOnlyTypes &&
-    (inName.length < terms.length || inName.some(({ cost }) => cost >= COST.typo))
-  ) {
-    return null;
-  }
+    untyped.some(isTelling) && !words.some((word, at) => used[at] && isTelling(word));
+  if (hasOnlyTypes && (inName.length < terms.length || isChanged)) return null;
 
-  let cost = matches.reduce((sum, match) => sum + match.cost, 0);
-  const lastUsed = used.lastIndexOf(true);
-  words.forEach((word, at) => (cost += used[at] ? 0 : untypedCost(word, at > lastUsed)));
-  if (inName.some(({ span }, at) => span.from < inName[at - 1]?.span.from)) cost += COST.outOfOrder;
-
-  const [nameFirst, nameLast] = [inName[0].term.token.index, inName.at(-1).term.token.index];
-  const first = Math.min(nameFirst, number?.from ?? nameFirst);
-  const last = Math.max(nameLast, (number?.to ?? 0) - 1);
+  const name = { first: inName[0].term.token.index, last: inName.at(-1).term.token.index };
+  const first = Math.min(name.first, number?.from ?? name.first);
+  const last = Math.max(name.last, (number?.to ?? 0) - 1);
   const isWithin = ({ token }) => token.index > first && token.index < last;
-  if (matches.some(({ span, term }) => !span && isWithin(term))) cost += COST.numberApart;
+  const touchesName = ({ token }) => token.index >= name.first - 1 && token.index <= name.last + 1;
 
   const unmatched = terms.filter((term) => !chosen.has(term));
-  if (unmatched.some(({ isBeside }) => isBeside)) return null;
-  const touchesName = ({ token }) => token.index >= nameFirst - 1 && token.index <= nameLast + 1;
   const fillers = unmatched.filter(({ isOptional }) => isOptional);
   const types = unmatched.filter((term) => !term.isOptional && term.isType && touchesName(term));
-  const leftOver = unmatched.filter((term) => !fillers.includes(term) && !types.includes(term));
-  cost += fillers.length * COST.extraFiller + types.length * COST.wrongType;
-
+  const leftOver = unmatched
+    .filter((term) => !fillers.includes(term) && !types.includes(term))
+    .map(({ token }) => token);
+  if (unmatched.some(({ isBeside }) => isBeside) || (types.length > 0 && isChanged)) return null;
   if (leftOver.length + types.length > 0) {
-    const isWhole = words.every((word, at) => used[at] || !isTelling(word));
-    const layout = { first, last, nameFirst, nameLast, number, words, tokens };
-    if (!isWhole || !standApart(leftOver, layout)) return null;
-    if (types.length > 0 && inName.some((match) => match.cost >= COST.cutShort)) return null;
+    const isUnfinished = inName.some(
+      ({ term, span }) => isTelling(span.form) && !term.words.has(span.form),
+    );
+    if (isUnfinished || untyped.some(isTelling)) return null;
+    const layout = { tokens, name, first, last, number, words, lacksType: untyped.length > 0 };
+    if (!standsApart(leftOver, layout)) return null;
   }
-  if (leftOver.length > 0) cost += COST.leftOver + leftOver.length * COST.eachLeftOver;
 
-  const leftTokens = leftOver.map(({ token }) => token);
+  const lead = unmatched.map(({ token }) => token).filter(({ index }) => index < first);
+  const extras =
+    (text.toLowerCase().includes(place.name.toLowerCase()) ? 0 : COST.otherSpelling) +
+    fillers.length * COST.extraFiller +
+    types.length * COST.wrongType +
+    (leftOver.length > 0 ? COST.leftOver + leftOver.length * COST.eachLeftOver : 0) +
+    (matches.some(({ span, term }) => !span && isWithin(term)) ? COST.numberApart : 0);
   return {
-    cost,
-    isGuess:
-      types.length > 0 ||
-      inName.some((match) => match.cost >= COST.cutShort) ||
-      words.some((word, at) => !used[at] && isTelling(word)),
+    cost: matches.reduce((sum, { cost }) => sum + cost, nameCost(words, used, inName) + extras),
+    isGuess: isChanged || types.length > 0 || untyped.some(isTelling),
     namesArea: inName.length < matches.length,
-    before: leftTokens.filter(({ index }) => index < first),
-    after: leftTokens.filter(({ index }) => index > last),
+    nameAt: name.first,
+    before: lead.slice(0, lead.findLastIndex((token) => leftOver.includes(token)) + 1),
+    after: leftOver.some(({ index }) => index > last) ? tokens.slice(last + 1) : [],
   };
 }

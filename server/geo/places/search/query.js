@@ -24,10 +24,10 @@ const FLATS = [
 ].map((source) => new RegExp(source, 'giu'));
 
 const COMMA = /[,;،，、]/;
-const NUMBER_START = /^(\d{1,6}(\p{L}{1,3}\d{0,3}){0,2}|\p{L}\d{1,5})$/u;
+const NUMBER_START = /^(\d{1,6}(\p{L}{1,3}\d{0,3}){0,2}|(\p{L}|вл)\d{1,5}\p{L}?)$/u;
 const JOINER = /^\s*[-‐‑–—−－/⁄]\s*$/;
 const BUILDING_LABEL = /^(к|корп|корпус|с|стр|строение|番|地|の)$/;
-const NUMBER_SUFFIX = /^([a-zа-я]|bis|ter|quater|[кс]\d+|к[а-я])$/;
+const NUMBER_SUFFIX = /^([a-zа-я]|bis|ter|quater|[ксkc]\d+|к[а-я])$/;
 
 /** Trims spaces and separators. */
 export const trimEnds = (text) => text.replace(/^[\s,;،，、-]+|[\s,;،，、-]+$/g, '');
@@ -44,7 +44,7 @@ function continuesNumber(tokens, index) {
   if (!token || token.isOrdinal) return false;
   if (JOINER.test(token.gap)) return token.word.length <= 4;
   if (BUILDING_LABEL.test(token.word) && /^(\d|.$)/.test(after?.word ?? '')) return true;
-  if (token.afterComma) return /^[кс]\d+$/.test(token.word);
+  if (token.afterComma) return /^[ксkc]\d+$/.test(token.word);
   if (BUILDING_LABEL.test(before.word)) return token.word.length <= 3;
   const isHalf = token.word === '1' && after?.word === '2' && JOINER.test(after.gap);
   return isHalf || NUMBER_SUFFIX.test(token.word);
@@ -61,6 +61,7 @@ function* numberReadings(text, tokens) {
     while (end - from < LONGEST_NUMBER_TOKENS && continuesNumber(tokens, end)) end += 1;
     const isTail = /\d/.test(tokens[from - 1]?.word ?? '') && continuesNumber(tokens, from);
     for (let to = end; to > from; to--) {
+      if (to < end && JOINER.test(tokens[to].gap) && /^\d/.test(tokens[to].word)) continue;
       const beside = [isTail && tokens[from - 1], to < end && tokens[to]].filter(Boolean);
       yield { from, to, text: text.slice(token.start, tokens[to - 1].end), beside };
     }

@@ -4,6 +4,10 @@ import { isFiller, isStreetType, synonymsOf } from '../lexicon.js';
 import { isUnspaced } from '../words.js';
 import { COST } from './costs.js';
 
+const MOST_CORRECTED = 4;
+const MOST_JOINED = 6;
+const SHORT_WORD = 3;
+
 const hasDigit = (word) => /\d/.test(word);
 
 function memoize(compute) {
@@ -35,7 +39,7 @@ export function createTermMaker(vocabulary, { tokens }) {
   }
 
   function addCorrections({ token: { word }, words, starts, isLast }) {
-    if (hasDigit(word) || isUnspaced(word)) return;
+    if (word.length < 2 || hasDigit(word) || isUnspaced(word)) return;
     const corrections = correct(word);
     for (const right of corrections.words) if (!words.has(right)) words.set(right, COST.typo);
     if (!isLast || starts.size > 0) return;
@@ -57,25 +61,30 @@ export function createTermMaker(vocabulary, { tokens }) {
     // A word that the map lacks is the likely typo. If it has them all, any may be.
     const unknown = terms.filter(({ words, isOptional }) => words.size === 0 && !isOptional);
     const suspects = unknown.length > 0 ? unknown : terms.filter(({ isType }) => !isType);
-    suspects.slice(0, MOST_CORRECTED).forEach(addCorrections);
+    // A short word is one slip from dozens, so it needs a longer one to choose among them.
+    const hasLongWord = terms.some(({ token }) => token.word.length > SHORT_WORD);
+    if (hasLongWord) suspects.slice(0, MOST_CORRECTED).forEach(addCorrections);
     return terms;
   }
 
   /** The same terms with two neighbours read as one word: "Brown hill" for "Brownhill". */
-  function* withJoinedPair(terms) {
+  function* withJoinedPair(terms, { mayCorrect }) {
     for (const [at, term] of terms.slice(0, -1).entries()) {
       const next = terms[at + 1];
       if (next.token.index !== term.token.index + 1 || next.token.afterComma) continue;
       const token = { ...term.token, word: term.token.word + next.token.word, end: next.token.end };
       const joined = termOf(token, { isLast: next.isLast });
+      // "Stew rt": the space bar was hit in place of a letter.
+      const isBroken = [term, next].some(
+        ({ token: { word } }) => !has(word) && !isStreetType(word),
+      );
+      if (isBroken && mayCorrect && terms.length <= MOST_JOINED) addCorrections(joined);
       if (isKnown(joined)) yield terms.toSpliced(at, 2, joined);
     }
   }
 
   return { termsFor, withJoinedPair };
 }
-
-const MOST_CORRECTED = 4;
 
 export const isKnown = ({ words, starts }) => words.size + starts.size > 0;
 

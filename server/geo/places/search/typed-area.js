@@ -1,5 +1,5 @@
 // For a street that the map lacks: finds the town or postcode in what was typed.
-import { isFiller, isStreetType } from '../lexicon.js';
+import { isFiller, isStreetSign, isStreetType } from '../lexicon.js';
 import { KIND } from '../schema.js';
 import { isUnspaced, keyOf } from '../words.js';
 import { trimEnds } from './query.js';
@@ -7,11 +7,11 @@ import { trimEnds } from './query.js';
 const LONGEST_AREA_TOKENS = 6;
 const MOST_NAMESAKES = 200;
 
-const isName = ({ word }) => !/\d/.test(word) && !isFiller(word) && !isStreetType(word);
+const isName = ({ word }) => !isFiller(word) && !isStreetSign({ word });
 
 /** A street needs a name, and a number, a comma or a word like "Road" to tell it from nonsense. */
 function looksLikeStreet(tokens, hasComma) {
-  const isMarked = tokens.some(({ word }) => /\d/.test(word) || isStreetType(word));
+  const isMarked = tokens.some(isStreetSign);
   return tokens.some(isName) && (isMarked || hasComma);
 }
 
@@ -51,8 +51,9 @@ export function openTypedAreas(db) {
   }
 
   /**
-   * `{places, typed}` or null. `places` are the namesakes of the most exact area mentioned,
+   * `{places, typed, includes}` or null. `places` are the namesakes of the most exact area mentioned,
    * and `typed` is the address as written, with a comma before the area.
+   * `includes(index)` says whether a token is part of an area.
    */
   return function findTypedArea(query) {
     const mentions = mentionsIn(query);
@@ -70,6 +71,7 @@ export function openTypedAreas(db) {
     const { text, tokens } = query;
     const cut = tokens[usable[0].from].start;
     const typed = setOff.length > 0 ? text : `${trimEnds(text.slice(0, cut))}, ${text.slice(cut)}`;
-    return { places, typed };
+    const includes = (index) => usable.some(({ from, to }) => index >= from && index < to);
+    return { places, typed, includes };
   };
 }

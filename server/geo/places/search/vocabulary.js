@@ -1,7 +1,7 @@
-const SHORTEST_CORRECTED = 4;
 const LONGEST_CORRECTED = 40;
 const SHORTEST_CORRECTED_START = 6;
-const MOST_CORRECTIONS = 12;
+const MOST_WORDS = 60;
+const MOST_STARTS = 12;
 const SCRIPT_BLOCK = 0x7f;
 
 /** Questions about the words in the index, each answered by seeks in their sorted list. */
@@ -37,14 +37,14 @@ export function openVocabulary(db) {
   /** The whole words, and the starts of words, that are one slip of the finger from `word`. */
   function correct(word) {
     const [words, starts] = [[], []];
-    const isCorrectable = word.length >= SHORTEST_CORRECTED - 1 && word.length <= LONGEST_CORRECTED;
-    for (const slip of new Set(isCorrectable ? slipsOf(word) : [])) {
-      if (slip === word || Math.max(slip.length, word.length) < SHORTEST_CORRECTED - 1) continue;
+    for (const slip of new Set(word.length <= LONGEST_CORRECTED ? slipsOf(word) : [])) {
+      if (slip === word || slip.length < 2) continue;
       const found = next(slip);
       if (found === slip) words.push(slip);
       else if (word.length >= SHORTEST_CORRECTED_START && found.startsWith(slip)) starts.push(slip);
     }
-    return { words: words.slice(-4 * MOST_CORRECTIONS), starts: starts.slice(-MOST_CORRECTIONS) };
+    // Slips late in a word are likelier, and come last.
+    return { words: words.slice(-MOST_WORDS), starts: starts.slice(-MOST_STARTS) };
   }
 
   return {
