@@ -24,7 +24,7 @@ export async function renderApp(owner, route, params) {
 
 /** Waits for a button and presses it. Where screens are stacked, the last one is on top. */
 export async function press(name, role = 'button') {
-  const control = (await screen.findAllByRole(role, { name })).at(-1);
+  const control = (await screen.findAllByRole(role, { name, disabled: false })).at(-1);
   await act(async () => void fireEvent.press(control));
 }
 

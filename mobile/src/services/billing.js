@@ -8,5 +8,5 @@ import { api } from './api';
 export const billing = {
   getPlan: async () => (await api.get('/plan')).data,
   purchase: async (plan) => (await api.post('/plan/purchase', { plan })).data,
-  restore: async () => (await api.post('/plan/restore')).data,
+  restore: async () => (await api.post('/plan/restore', {})).data,
 };

@@ -12,13 +12,10 @@ export const feedQuery = {
   meta: { persist: false },
 };
 
-async function change(method) {
-  const { data } = await api.request({ method, url: '/calendar-feed' });
-  queryClient.setQueryData(feedQuery.queryKey, data);
-}
+const show = ({ data }) => queryClient.setQueryData(feedQuery.queryKey, data);
 
-export const createFeed = () => change('post');
-export const revokeFeed = () => change('delete');
+export const createFeed = () => api.post('/calendar-feed', {}).then(show);
+export const revokeFeed = () => api.delete('/calendar-feed').then(show);
 
 /** iPhones subscribe to a webcal link. Most Android calendars need it pasted in. */
 export async function subscribeToFeed(url) {

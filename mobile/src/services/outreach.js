@@ -1,16 +1,13 @@
 import * as Clipboard from 'expo-clipboard';
 import { Linking, Platform } from 'react-native';
+import { isLoopbackLink } from '@core/loopback';
 import { i18n, translatorFor } from './i18n';
 import { openShareSheet } from './share-sheet';
 import { toast } from './toast';
 
 // Senders resolve to 'opened', 'copied', 'dismissed' or 'failed', and explain the bad ones themselves.
 
-const LOOPBACK_LINK =
-  /https?:\/\/(([\w-]+\.)*localhost|127(\.\d+){3}|0\.0\.0\.0|\[::1?\])(?![\w.-])[!-~]*/i;
-
-/** True for text with a link that only opens on the server's own computer. */
-export const isLoopbackLink = (text) => LOOPBACK_LINK.test(text);
+export { isLoopbackLink };
 
 export const copy = (text) => Clipboard.setStringAsync(text).catch(() => false);
 
@@ -29,7 +26,7 @@ async function copyInstead(text, title, reason) {
 }
 
 async function send(message, open) {
-  const loopbackLink = message.match(LOOPBACK_LINK)?.[0];
+  const loopbackLink = message.match(/https?:\/\/[!-~]+/g)?.find(isLoopbackLink);
   if (loopbackLink) {
     return copyInstead(loopbackLink, i18n.t('common:linkCopied'), i18n.t('common:loopback'));
   }

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
-import { removeOldestQuery } from '@tanstack/react-query-persist-client';
+import { persistQueryClientSave, removeOldestQuery } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 
 const KEEP_MS = 14 * 24 * 60 * 60 * 1000;
@@ -39,5 +39,7 @@ export const persistOptions = {
 
 export async function forgetServerData() {
   queryClient.clear();
+  // Saves are throttled: this one replaces any that still waits with the old data.
+  void persistQueryClientSave({ queryClient, ...persistOptions });
   await persistOptions.persister.removeClient();
 }

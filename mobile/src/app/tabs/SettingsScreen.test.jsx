@@ -125,7 +125,7 @@ describe('Business details', () => {
     await press('Ireland', 'radio');
     await press('Save');
 
-    await screen.findByRole('button', { name: /^Business details.*Marlow & Daughters/ });
+    await screen.findByRole('button', { name: 'Marlow & Daughters' });
     expect(await savedBusiness()).toMatchObject({ name: 'Marlow & Daughters', country: 'IE' });
   });
 });
