@@ -6,6 +6,7 @@ const url = (protocol, example) => z.url({ protocol, error: `must be an address 
 const webAddress = (example) =>
   url(/^https?$/, example).transform((text) => text.replace(/\/+$/, ''));
 const PORT_RANGE = 'must be a whole number from 0 to 65535';
+const POSITIVE = 'must be a whole number, 1 or more';
 
 const proxy = z.union([
   z.enum(['loopback', 'linklocal', 'uniquelocal']),
@@ -41,6 +42,7 @@ const settings = z.object({
       'must be none, loopback, or addresses and ranges like 10.0.0.5,10.1.0.0/16',
     )
     .default(['loopback']),
+  MAX_CONNECTIONS: z.coerce.number(POSITIVE).int(POSITIVE).min(1, POSITIVE).default(50_000),
   GOOGLE_MAPS_API_KEY: z.string().optional(),
   GOOGLE_MAPS_MAP_ID: z.string().optional(),
   WHATSAPP_API_URL: webAddress('https://graph.facebook.com/v26.0').default(
@@ -49,9 +51,11 @@ const settings = z.object({
   BILLING: z.literal('local', 'must be local, or unset').optional(),
 });
 
+export const SETTING_NAMES = Object.keys(settings.shape);
+
 /** Checks the environment's settings. An empty one counts as unset. */
 export function readConfig(env) {
-  const given = Object.keys(settings.shape).map((name) => [name, env[name]?.trim() || undefined]);
+  const given = SETTING_NAMES.map((name) => [name, env[name]?.trim() || undefined]);
   const { data, error } = settings.safeParse(Object.fromEntries(given));
   if (error) {
     throw new OperatorError(
@@ -67,6 +71,7 @@ export function readConfig(env) {
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
     trustProxy: data.TRUST_PROXY,
+    maxConnections: data.MAX_CONNECTIONS,
     googleMapsApiKey: data.GOOGLE_MAPS_API_KEY,
     googleMapsMapId: data.GOOGLE_MAPS_MAP_ID,
     whatsappApiUrl: data.WHATSAPP_API_URL,

@@ -7,8 +7,9 @@ import { dayIn } from '#core/calendar-days.js';
 import { createAdapters } from '../server/adapters/index.js';
 import { buildApp } from '../server/app.js';
 import { readConfig } from '../server/config.js';
-import { openDatabase, openWith } from '../server/db/open.js';
-import { IN_MEMORY, sqliteDialect } from '../server/db/sqlite/dialect.js';
+import { migrate } from '../server/db/migrate.js';
+import { connectToFile, openDatabase } from '../server/db/open.js';
+import { IN_MEMORY } from '../server/db/sqlite/dialect.js';
 import { loadKeys } from '../server/keys.js';
 import { createLog } from '../server/log.js';
 import { httpClient, MARLOW, ok, signIn } from './client.js';
@@ -25,6 +26,12 @@ export function testClock(start) {
     advance: (ms) => void (offset += ms),
     set: (instant) => void (offset = Date.parse(instant) - base()),
   };
+}
+
+async function openInMemory() {
+  const db = connectToFile(IN_MEMORY);
+  await migrate(db);
+  return db;
 }
 
 /**
@@ -45,7 +52,7 @@ export async function startTestServer({ now, env, geo, adapters: standIns, onDis
   const keys = await loadKeys(dataDir);
   const logLines = [];
   const log = createLog({ write: (line) => logLines.push(line) });
-  const db = await (postgres || onDisk ? openDatabase(config) : openWith(sqliteDialect(IN_MEMORY)));
+  const db = await (postgres || onDisk ? openDatabase(config) : openInMemory());
   const adapters = {
     ...(await createAdapters({ config, keys, log, geo: geo ?? (await demoGeo()) })),
     ...standIns,

@@ -3,9 +3,10 @@ import { dirname, join, relative } from 'node:path';
 
 export const FILES_FOLDER = 'files';
 
-async function syncFolder(path) {
-  const folder = await open(path);
-  await folder.sync().finally(() => folder.close());
+/** Waits until a file's bytes, or a folder's names, are on disk. */
+export async function syncToDisk(path) {
+  const handle = await open(path);
+  await handle.sync().finally(() => handle.close());
 }
 
 /** Photos and logos. Keys are paths that the server makes, starting with the business's id. */
@@ -16,9 +17,12 @@ export function createFiles(dataDir) {
     async write(key, bytes) {
       const path = pathOf(key);
       await mkdir(dirname(path), { recursive: true, mode: 0o700 });
-      await writeFile(path, bytes, { flush: true });
+      await writeFile(path, bytes, { flush: true }).catch(async (error) => {
+        await rm(path, { force: true });
+        throw error;
+      });
       for (let folder = dirname(path); relative(dataDir, folder); folder = dirname(folder)) {
-        await syncFolder(folder);
+        await syncToDisk(folder);
       }
     },
     read: (key) => readFile(pathOf(key)),

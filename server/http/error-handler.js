@@ -1,5 +1,6 @@
 import { fieldErrors } from '#core/validation.js';
 import { HttpError, invalid, notFound, tooLarge, tooOften, unavailable } from '../errors.js';
+import { languageOf, translator } from '../i18n.js';
 
 /** Anything that is not the client's fault is reported without its details. */
 function asRefusal(error, request) {
@@ -13,16 +14,30 @@ function asRefusal(error, request) {
   return unavailable(undefined, error);
 }
 
+const isFromBrowser = ({ headers }) =>
+  headers.accept?.includes('text/html') && !headers.authorization;
+
 export function handleError(error, request, reply) {
   const { statusCode, code, issues, retryAfterSeconds, cause } = asRefusal(error, request);
   // The route's pattern, since the address itself can hold a token.
   if (statusCode >= 500) request.log.error({ err: cause, route: request.routeOptions.url }, code);
   if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
+  // The route may have begun to describe a file.
+  reply.code(statusCode).removeHeader('content-disposition').header('cache-control', 'no-store');
 
-  const { t } = request;
+  const t = translator(languageOf(request, request.business?.language));
+  const message = t(`errors:code.${code}`);
+  if (isFromBrowser(request)) {
+    const heading = t(code === 'not_found' ? 'form:goneTitle' : 'common:failed');
+    return request.server.context.pages.send(reply, 'error', {
+      title: heading,
+      view: { heading, message },
+    });
+  }
   const fields = issues && fieldErrors(issues, t);
-  return reply
-    .code(statusCode)
-    .type('application/json')
-    .send({ error: { code, message: t(`errors:code.${code}`), fields } });
+  return reply.type('application/json').send({ error: { code, message, fields } });
 }
+
+/** For an address that no route has, or that cannot be decoded. The second kind meets no hook. */
+export const handleUnknownAddress = (request, reply) =>
+  handleError(notFound(), request, reply.header('x-content-type-options', 'nosniff'));

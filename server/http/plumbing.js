@@ -8,11 +8,13 @@ import { serializerCompiler } from 'fastify-type-provider-zod';
 import { check } from '#core/validation.js';
 import { invalid, notFound } from '../errors.js';
 import { languageOf, translator } from '../i18n.js';
-import { handleError } from './error-handler.js';
 import { clientOf } from './client.js';
+import { watchConnections } from './connections.js';
+import { handleError, handleUnknownAddress } from './error-handler.js';
 
 const REQUESTS_A_MINUTE = 1200;
 const MAX_SOCKET_MESSAGE_BYTES = 2048;
+const SERVICE_RESTART = 1012;
 
 const validatorCompiler =
   ({ schema }) =>
@@ -29,12 +31,28 @@ function allowEmptyJson(app) {
   );
 }
 
+async function addSockets(app) {
+  await app.register(websocket, {
+    options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES },
+    // A bad frame is the sender's fault, and not worth a line in the log.
+    errorHandler: (error, socket) => socket.terminate(),
+    async preClose() {
+      for (const socket of app.websocketServer.clients) socket.close(SERVICE_RESTART);
+    },
+  });
+  // The plugin would accept a socket at any address, and log that address.
+  app.addHook('onRequest', (request, reply, done) =>
+    done(request.ws && !request.routeOptions.url?.endsWith('/ws') ? notFound() : undefined),
+  );
+}
+
 /** What every route shares: validation, errors, languages, headers and limits. */
-export async function addPlumbing(app, { config }) {
+export async function addPlumbing(app, context) {
+  const { config } = context;
+  watchConnections(app, context);
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
-  app.setNotFoundHandler((request, reply) => handleError(notFound(), request, reply));
   allowEmptyJson(app);
 
   app.decorateRequest('session', null);
@@ -68,5 +86,6 @@ export async function addPlumbing(app, { config }) {
   });
   await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
   await app.register(multipart);
-  await app.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
+  await addSockets(app);
+  app.setNotFoundHandler({ preHandler: app.rateLimit() }, handleUnknownAddress);
 }
