@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 import { SECOND } from '#core/calendar-days.js';
-import { ok } from './client.js';
+import { fromAnotherClient, httpClient, ok } from './client.js';
 import { addressesFarFrom, findRoute, pointsEvery } from './route-points.js';
 
 const PING_SECONDS = 10;
@@ -34,7 +34,9 @@ export async function startDrive(server, { owner: givenOwner, job: givenJob, min
   const trip = await startTrip(owner, job);
   let driven = 0;
 
-  const state = async () => ok(await server.public.get(`/t/${trip.token}/state`));
+  // Each customer has an address of their own, and so a rate limit of their own.
+  const customer = httpClient(server.url, fromAnotherClient());
+  const state = async () => ok(await customer.get(`/t/${trip.token}/state`));
 
   /** One HTTP ping from any point, now; `fields` replace its own. Resolves to `{ended}`. */
   const ping = async (point, fields) =>

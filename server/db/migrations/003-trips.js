@@ -15,7 +15,6 @@ async function createTrips(schema) {
     .addColumn('openedAt', 'bigint')
     .addColumn('reminderMinutes', 'integer', notNull)
     .addColumn('reminderSentAt', 'bigint')
-    .addColumn('predictedAt', 'bigint')
     .addColumn('predictedSeconds', 'integer')
     .addColumn('actualSeconds', 'integer')
     .addColumn('purgeAt', 'bigint')

@@ -1,4 +1,5 @@
 import { SECOND } from '#core/calendar-days.js';
+import { createInbox } from './inbox.js';
 
 export const CLOSE = {
   done: 1000,
@@ -31,10 +32,10 @@ class Connection {
 
   onMessage = () => {};
 
-  constructor(socket, stream) {
+  constructor(socket, stream, enqueue) {
     this.#socket = socket;
     this.#stream = stream;
-    socket.on('message', (data) => this.#count() && this.onMessage(parse(data)));
+    socket.on('message', (data) => this.#count() && enqueue(() => this.onMessage(parse(data))));
     socket.on('pong', () => this.#count());
     socket.on('ping', () => this.#count());
   }
@@ -45,14 +46,14 @@ class Connection {
 
   #count() {
     this.#heard += 1;
-    if (this.#heard > MESSAGES_A_HEARTBEAT) this.#socket.terminate();
+    if (this.#heard > MESSAGES_A_HEARTBEAT) this.drop();
     return this.isOpen;
   }
 
   /** Sends serialised messages in one write. A reader that has fallen behind is dropped, not queued for. */
   send(...texts) {
     if (!this.isOpen) return;
-    if (this.#socket.bufferedAmount > MAX_UNSENT_BYTES) return this.#socket.terminate();
+    if (this.#socket.bufferedAmount > MAX_UNSENT_BYTES) return this.drop();
     this.#stream.cork();
     for (const text of texts) this.#socket.send(text);
     this.#stream.uncork();
@@ -62,6 +63,10 @@ class Connection {
     this.#socket.close(code);
   }
 
+  drop() {
+    this.#socket.terminate();
+  }
+
   onClose(listener) {
     this.#socket.once('close', listener);
   }
@@ -69,7 +74,7 @@ class Connection {
   /** Asks a silent peer for a sign of life, and drops one that gave none since it was last asked. */
   heartbeat() {
     const isSilent = this.#heard === 0;
-    if (isSilent && this.#wasAsked) return this.#socket.terminate();
+    if (isSilent && this.#wasAsked) return this.drop();
     this.#wasAsked = isSilent;
     this.#heard = 0;
     if (isSilent && this.isOpen) this.#socket.ping();
@@ -79,6 +84,7 @@ class Connection {
 /** Gives each socket its heartbeat. They take turns, so that thousands never beat in the same second. */
 export function createConnections() {
   const turns = Array.from({ length: HEARTBEAT_SECONDS }, () => new Set());
+  const enqueue = createInbox();
   let adopted = 0;
   let ticks = 0;
 
@@ -89,14 +95,22 @@ export function createConnections() {
   const timer = setInterval(tick, SECOND).unref();
 
   function adopt(socket, stream) {
-    const connection = new Connection(socket, stream);
+    const connection = new Connection(socket, stream, enqueue);
     adopted += 1;
     const turn = turns[adopted % turns.length].add(connection);
     connection.onClose(() => turn.delete(connection));
     return connection;
   }
 
-  return { adopt, close: () => clearInterval(timer) };
+  /** A peer that never answers the closing handshake must not hold up a shutdown. */
+  function dropAllSoon() {
+    setTimeout(
+      () => turns.forEach((turn) => turn.forEach((connection) => connection.drop())),
+      SECOND,
+    ).unref();
+  }
+
+  return { adopt, dropAllSoon, close: () => clearInterval(timer) };
 }
 
 /** Counts connections by some key. `admit` is null past the limit; else it gives the way to leave. */

@@ -2,6 +2,8 @@ import * as z from 'zod';
 import { clientOf } from '../../http/client.js';
 
 export async function publicRoutes(app, { services: { live } }) {
+  app.addHook('preClose', async () => live.dropAllSoon());
+
   // Browsers cannot send a bearer header with a socket, so its first message signs it in.
   app.get('/ws', { websocket: true }, (socket, request) =>
     live.acceptOwner(socket, request.socket, clientOf(request)),

@@ -17,6 +17,7 @@ export function createLiveService(context) {
   return {
     acceptOwner: accept(createOwners(context)),
     acceptViewer: accept(createViewers(context)),
+    dropAllSoon: connections.dropAllSoon,
     close: connections.close,
   };
 }

@@ -8,10 +8,14 @@ import { deleteSubscriptions } from './subscription-store.js';
 
 const EXPIRIES_A_SWEEP = 500;
 
-/** How long the drive really took from its first ETA, to set against that ETA. */
-function actualSecondsOf({ predictedAt, progress }, { endedAt, endReason }) {
-  if (endReason !== 'arrived' || predictedAt === null) return null;
-  return Math.max(0, Math.round((endedAt - progress.dwellMs - predictedAt) / SECOND));
+/** The first ETA, and how long the drive really took from then. */
+function timesOf({ firstEta, dwellMs }, { endedAt, endReason }) {
+  if (!firstEta) return {};
+  const drivenSeconds = Math.max(0, Math.round((endedAt - dwellMs - firstEta.at) / SECOND));
+  return {
+    predictedSeconds: firstEta.seconds,
+    actualSeconds: endReason === 'arrived' ? drivenSeconds : null,
+  };
 }
 
 /** Every way that a trip ends. Functions that take `trx` expect the business to be locked in it. */
@@ -22,7 +26,7 @@ export function createEndings({ db, clock, services }, { live, tellOwner }) {
     const ending = endingOf(trip, now) ?? { endedAt: now, endReason: reason };
     await updateActiveTrip(trx, trip.id, {
       ...ending,
-      actualSeconds: actualSecondsOf(live.freshen(trip), ending),
+      ...timesOf(live.freshen(trip).progress, ending),
       purgeAt: ending.endedAt + POSITIONS_KEPT_MS,
     });
     await deleteSubscriptions(trx, trip.id);

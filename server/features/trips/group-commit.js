@@ -2,7 +2,7 @@ import { SECOND } from '#core/calendar-days.js';
 import { saveBatch } from './position-store.js';
 
 /** Viewers do not wait for the disk, so a socket's pings can gather. An HTTP request is held open, so it cannot. */
-const GATHER_MS = 500;
+const GATHER_MS = SECOND;
 const URGENT_GATHER_MS = 5;
 const RETRY_MS = SECOND;
 /** While the database is down, each trip keeps only this many unsaved fixes. */

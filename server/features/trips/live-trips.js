@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import pLimit from 'p-limit';
-import { findTrip } from './store.js';
+import { findTrip, listActiveIds } from './store.js';
 
 const RELOADS_AT_ONCE = 4;
 
@@ -13,7 +13,7 @@ const isSamePlace = (a, b) => a?.lat === b?.lat && a?.lng === b?.lng;
  * follows. Processes keep their copies alike through the bus channel `trip:<id>`: `progress` carries
  * the result of a ping, `changed` asks for a reload, and `ended` is final.
  */
-export function createLiveTrips({ db, adapters: { bus }, log }) {
+export function createLiveTrips({ db, clock, adapters: { bus }, log }) {
   const processId = randomUUID();
   const slots = new Map();
 
@@ -26,6 +26,12 @@ export function createLiveTrips({ db, adapters: { bus }, log }) {
   function release(id) {
     slots.get(id)?.unsubscribe();
     slots.delete(id);
+  }
+
+  /** Gives up a slot that never got its trip. */
+  function abandon(id, slot) {
+    if (slots.get(id) === slot && !slot.trip) release(id);
+    return null;
   }
 
   function markEnded(id, { endedAt, endReason }) {
@@ -46,8 +52,9 @@ export function createLiveTrips({ db, adapters: { bus }, log }) {
     const turn = ++slot.reads;
     const stored = await findTrip(db, id);
     if (slot.ending) return stored && { ...stored, ...slot.ending };
+    if (!stored && !slot.trip) return abandon(id, slot);
     if (!stored || stored.endedAt !== null) {
-      markEnded(id, stored ?? { endedAt: 0, endReason: 'cancelled' });
+      markEnded(id, stored ?? { endedAt: clock.now(), endReason: 'cancelled' });
       return stored;
     }
     // On PostgreSQL an earlier read can answer later.
@@ -78,7 +85,7 @@ export function createLiveTrips({ db, adapters: { bus }, log }) {
     slot.unsubscribe = bus.subscribe(`trip:${id}`, (message) => hear(id, slot, message));
     slots.set(id, slot);
     slot.opening = read(id, slot).catch((error) => {
-      if (slots.get(id) === slot && !slot.trip) release(id);
+      abandon(id, slot);
       throw error;
     });
     return slot.opening;
@@ -97,13 +104,21 @@ export function createLiveTrips({ db, adapters: { bus }, log }) {
       await reload(id).catch((err) => log.error({ err }, 'A trip could not be reloaded'));
   }
 
+  const reloadEach = (ids) => pLimit(RELOADS_AT_ONCE).map(ids, reloadQuietly);
+
   // Whatever was published while the bus was down is lost, in both directions.
-  bus.onResume(() => pLimit(RELOADS_AT_ONCE).map([...slots.keys()], reloadQuietly));
+  bus.onResume(() => reloadEach([...slots.keys()]));
 
   return {
     get,
     reload,
-    markEnded,
+
+    /** A process can die between ending a trip and saying so. */
+    async findUnannouncedEnds() {
+      if (!slots.size) return;
+      const active = new Set(await listActiveIds(db));
+      await reloadEach([...slots.keys()].filter((id) => !active.has(id)));
+    },
 
     /** A stored trip with the positions that are still on their way to the disk. */
     freshen(stored) {

@@ -1,25 +1,20 @@
 import { hasArrived } from '#core/trip/arrival.js';
 import { endingOf } from '#core/trip/ending.js';
-import { advance } from '#core/trip/progress.js';
+import { advance, forNewDestination, withEta } from '#core/trip/progress.js';
 import { createGroupCommit } from './group-commit.js';
 import { createNavigator } from './navigation.js';
-import { updateOnce } from './store.js';
 
 /** What happens to every ping, from the socket or by HTTP: filter, arrival, ETA, publish, store, reminder. */
 export function createPipeline(context, { live, endings, reminders }) {
-  const { db, clock, log } = context;
+  const { clock, log } = context;
   const commits = createGroupCommit(context);
   const navigator = createNavigator(context);
 
   async function takeRoutedEta(trip, eta) {
-    trip.progress = { ...trip.progress, eta };
+    trip.progress = withEta(trip.progress, eta);
     live.announceProgress(trip);
     commits.save(trip);
     await reminders.fireIfDue(trip);
-    if (trip.predictedAt !== null) return;
-    const prediction = { predictedAt: eta.at, predictedSeconds: eta.seconds };
-    await updateOnce(db, trip.id, 'predictedAt', prediction);
-    Object.assign(trip, prediction);
   }
 
   /**
@@ -34,7 +29,7 @@ export function createPipeline(context, { live, endings, reminders }) {
     if (refused) log.debug({ tripId: trip.id, refused }, 'Ping ignored');
     if (progress !== trip.progress) {
       trip.progress = progress;
-      if (fixes.length) progress.eta = navigator.etaAfterFix(trip);
+      if (fixes.length) trip.progress = withEta(progress, navigator.etaAfterFix(trip));
       live.announceProgress(trip);
     }
     // Even a duplicate waits for a commit: it may be the retry of a ping that was never stored.
@@ -50,14 +45,13 @@ export function createPipeline(context, { live, endings, reminders }) {
     return trip.endedAt !== null;
   }
 
-  /** After the destination has moved: the old ETA and arrival timer no longer mean anything. */
-  function restart(trip) {
+  function retarget(trip) {
     trip.navigation = null;
-    trip.progress = { ...trip.progress, version: trip.progress.version + 1, dwellMs: 0, eta: null };
+    trip.progress = forNewDestination(trip.progress);
     live.announceProgress(trip);
     commits.save(trip, [], { isUrgent: true });
     navigator.routeIfDue(trip, takeRoutedEta);
   }
 
-  return { receive, restart, close: commits.close };
+  return { receive, retarget, close: commits.close };
 }

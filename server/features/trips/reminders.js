@@ -2,6 +2,7 @@ import { SECOND } from '#core/calendar-days.js';
 import { isReminderDue } from '#core/trip/reminder.js';
 import { issueAt } from '#core/validation.js';
 import { isPushService } from '../../adapters/push.js';
+import { createBackground } from '../../background.js';
 import { lockBusiness, transact } from '../../db/transact.js';
 import { invalid, tooOften } from '../../errors.js';
 import { translator } from '../../i18n.js';
@@ -18,7 +19,7 @@ const minutesOf = (eta) => Math.max(1, Math.ceil(eta.seconds / 60));
 /** The reminder fires once a trip: on the open pages, and by Web Push to each subscribed browser. */
 export function createReminders({ db, clock, adapters, links, log, services }, { live }) {
   const firing = new Map();
-  const sending = new Set();
+  const background = createBackground(log);
 
   async function push({ tripId, endpoint, p256dh, auth, language }) {
     const trip = live.freshen(await findTrip(db, tripId));
@@ -49,10 +50,7 @@ export function createReminders({ db, clock, adapters, links, log, services }, {
   async function pushDue() {
     const now = clock.now();
     for (const subscription of await subscriptions.claimDue(db, { now, retryAt: now + RETRY_MS })) {
-      const sent = deliver(subscription)
-        .catch((err) => log.error({ err }, 'A pushed reminder could not be recorded'))
-        .finally(() => sending.delete(sent));
-      sending.add(sent);
+      background.run('Recording a pushed reminder', () => deliver(subscription));
     }
   }
 
@@ -99,5 +97,5 @@ export function createReminders({ db, clock, adapters, links, log, services }, {
     });
   }
 
-  return { fireIfDue, choose, subscribe, pushDue, close: () => Promise.all(sending) };
+  return { fireIfDue, choose, subscribe, pushDue, close: background.settled };
 }

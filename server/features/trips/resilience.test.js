@@ -52,6 +52,15 @@ describe('one process', () => {
     expect(await van.pingLater(van.job)).toEqual({ ended: true });
   });
 
+  test('a viewer that has stopped reading does not hold up a shutdown', async () => {
+    const viewer = await openViewer(server, (await startDrive(server)).trip);
+    viewer.socket.pause();
+    const { clients } = server.app.websocketServer;
+    const restarted = server.restart();
+    await expect.poll(() => clients.size).toBe(0);
+    await restarted;
+  });
+
   test('an acknowledged ping is in the database, beside those of a trip deleted meanwhile', async () => {
     const [van, doomed] = [await startDrive(server), await startDrive(server)];
     const [socket, doomedSocket] = [

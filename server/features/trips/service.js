@@ -1,4 +1,3 @@
-import { MINUTE } from '#core/calendar-days.js';
 import { endingOf, isLinkExpired } from '#core/trip/ending.js';
 import { notFound, orNotFound } from '../../errors.js';
 import { findJob } from '../jobs/store.js';
@@ -49,20 +48,17 @@ export function createTripsService(context) {
   async function retarget(trx, afterCommit, job) {
     const trip = await store.findActiveTrip(trx, job.businessId);
     if (trip?.jobId !== job.id) return;
-    await store.updateActiveTrip(trx, trip.id, { predictedAt: null, predictedSeconds: null });
     afterCommit(async () => {
       await announceChange(trip.id);
       const held = await live.get(trip.id);
-      if (held?.endedAt === null) pipeline.restart(held);
+      if (held?.endedAt === null) pipeline.retarget(held);
     });
   }
 
   async function sweep() {
     await endings.expireOverdue();
     await reminders.pushDue();
-    // A process can die between ending a trip and saying so.
-    for (const trip of await store.listEndedSince(db, clock.now() - MINUTE))
-      live.markEnded(trip.id, trip);
+    await live.findUnannouncedEnds();
     for (let chunk = 0; chunk < PURGE_CHUNKS_A_SWEEP; chunk += 1) {
       if (!(await purgeChunk(db, clock.now()))) break;
     }
@@ -110,10 +106,7 @@ export function createTripsService(context) {
 
     async markOpened(token) {
       const { id, openedAt } = await linked(token);
-      if (
-        openedAt === null &&
-        (await store.updateOnce(db, id, 'openedAt', { openedAt: clock.now() }))
-      )
+      if (openedAt === null && (await store.setOpened(db, id, clock.now())))
         await announceChange(id);
     },
 

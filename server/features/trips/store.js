@@ -46,12 +46,10 @@ export const listOverdue = (db, startedBy, limit) =>
     .limit(limit)
     .execute();
 
-export const listEndedSince = (db, since) =>
-  db
-    .selectFrom('trips')
-    .select(['id', 'endedAt', 'endReason'])
-    .where('endedAt', '>=', since)
-    .execute();
+export const listActiveIds = async (db) =>
+  (await db.selectFrom('trips').select('id').where('endedAt', 'is', null).execute()).map(
+    ({ id }) => id,
+  );
 
 export const addTrip = (db, trip) => db.insertInto('trips').values(trip).execute();
 
@@ -63,9 +61,8 @@ const won = async (query) => (await query.executeTakeFirst()).numUpdatedRows > 0
 
 export const updateActiveTrip = (db, id, changes) => won(updateActive(db, id, changes));
 
-/** Sets `changes` only while `column` is still null. */
-export const updateOnce = (db, id, column, changes) =>
-  won(updateActive(db, id, changes).where(column, 'is', null));
+export const setOpened = (db, id, openedAt) =>
+  won(updateActive(db, id, { openedAt }).where('openedAt', 'is', null));
 
 /** A failure can be reported before the send that it belongs to is recorded, and must stand. */
 export const setDelivery = (db, id, delivery) =>
