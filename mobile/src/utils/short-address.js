@@ -1,2 +1,3 @@
-/** The address without its last part, the postcode and town. */
-export const shortAddress = ({ addressText }) => addressText.replace(/(.)[,،，][^,،，]*$/, '$1');
+/** A suggested address without its last part, the town. A typed one may end in anything. */
+export const shortAddress = ({ addressText, placeId }) =>
+  placeId ? addressText.replace(/,[^,]*$/, '') : addressText;

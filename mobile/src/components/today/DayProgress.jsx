@@ -28,7 +28,7 @@ export default function DayProgress({ jobs, finishMinute }) {
   const progress = t('today:progress', { done, total: jobs.length });
   return (
     <View className="bg-black">
-      <View className="w-full max-w-2xl gap-2 self-center px-4 pb-4 pt-1">
+      <View className="w-full max-w-2xl gap-2 self-center px-4 pb-4 pt-2">
         <View className="flex-row flex-wrap justify-between gap-x-4">
           <Text tone="white" weight="semibold" className="max-w-full">
             {progress}

@@ -12,7 +12,7 @@ function FinishedJob({ job, run }) {
     <JobHandle
       job={job}
       run={run}
-      className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1 rounded-2xl bg-soft px-4 py-2"
+      className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1 px-4 py-2"
     >
       <View className="min-w-[55%] flex-1">
         <Text tone="muted" weight="medium" numberOfLines={1}>

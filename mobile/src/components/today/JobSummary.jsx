@@ -16,13 +16,18 @@ export default function JobSummary({ job, when, isNext = false }) {
   return (
     <View className="gap-1">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-        <Text variant={isNext ? 'section' : 'body'} weight="bold" className="max-w-full">
+        <Text
+          variant={isNext ? 'title' : 'body'}
+          weight="bold"
+          maxFontSizeMultiplier={isNext ? 1.5 : 2}
+          className="max-w-full"
+        >
           {when}
         </Text>
         <StatusChip status={job.status} />
       </View>
       <View>
-        <Text variant={isNext ? 'title' : 'row'} numberOfLines={2}>
+        <Text variant={isNext ? 'section' : 'row'} numberOfLines={2}>
           {job.customer.name}
         </Text>
         <Text variant={isNext ? 'row' : 'body'} weight="normal" tone="muted" numberOfLines={2}>

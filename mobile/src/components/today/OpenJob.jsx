@@ -11,14 +11,14 @@ import Shortcuts from './Shortcuts';
 
 const RAISED = { boxShadow: '0 6px 16px rgba(0, 0, 0, 0.12)' };
 
+// The forecast changes every minute, and these two do not depend on it.
 const Actions = memo(JobActions);
 
 const Details = memo(function Details({ job, isNext, run }) {
   const format = useFormat();
   return (
-    <JobHandle job={job} run={run} className="gap-3 px-4 pb-3 pt-4">
+    <JobHandle job={job} run={run} className="px-4 pb-3 pt-4">
       <JobSummary job={job} when={format.window(job.windowStart, job.windowEnd)} isNext={isNext} />
-      {isNext && <JobBrief job={job} />}
     </JobHandle>
   );
 });
@@ -35,6 +35,7 @@ export default function OpenJob({ job, isNext, isStarting, lateMinutes, run }) {
         {job.status === 'en_route' && <TripEta jobId={job.id} />}
         {lateMinutes > 0 && <LateWarning minutes={lateMinutes} onPress={() => run('late', job)} />}
         <Actions job={job} isNext={isNext} isStarting={isStarting} run={run} />
+        {isNext && <JobBrief job={job} onPress={() => run('open', job)} />}
       </View>
       {isNext && <Shortcuts job={job} run={run} />}
     </View>

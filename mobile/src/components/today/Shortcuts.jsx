@@ -1,15 +1,18 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import Text from '@/components/ui/Text';
+import { useConnection } from '@/stores/connection';
 import { colors } from '@/styles/theme';
 
 const SHORTCUTS = {
   call: { key: 'common:call', icon: Phone },
   late: { key: 'today:late.action', icon: AlarmClock },
+  arriveWithoutTrip: { key: 'today:here.action', icon: MapPinCheck },
   cancelTrip: { key: 'today:cancelTrip.action', icon: CircleX },
   menu: { key: 'today:more', icon: Ellipsis },
 };
@@ -20,12 +23,16 @@ const BY_STATUS = {
   arrived: ['call', 'menu'],
 };
 
+// Start needs the server, so without it the way on is to arrive with no trip.
+const BY_STATUS_OFFLINE = { ...BY_STATUS, scheduled: ['call', 'arriveWithoutTrip', 'menu'] };
+
 /** The lesser actions along the foot of the next job's card. */
 export default function Shortcuts({ job, run }) {
   const { t } = useTranslation();
+  const offline = useConnection((connection) => connection.offline);
   return (
     <View className="flex-row flex-wrap border-t border-line px-1">
-      {BY_STATUS[job.status].map((command) => {
+      {(offline ? BY_STATUS_OFFLINE : BY_STATUS)[job.status].map((command) => {
         const { key, icon: Icon } = SHORTCUTS[command];
         return (
           <Pressable

@@ -1,8 +1,10 @@
+import CircleX from 'lucide-react-native/icons/circle-x';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import Button from '@/components/ui/Button';
 import Card from '@/components/ui/Card';
+import IconButton from '@/components/ui/IconButton';
 import Text from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 import JobSummary from './JobSummary';
@@ -12,7 +14,6 @@ const PAGE = 5;
 const CHOICES = [
   { command: 'complete', key: 'status:action.complete', variant: 'outline' },
   { command: 'reschedule', key: 'today:reschedule', variant: 'secondary' },
-  { command: 'cancel', key: 'status:action.cancel', variant: 'danger' },
 ];
 
 function UnfinishedJob({ job, run }) {
@@ -34,6 +35,12 @@ function UnfinishedJob({ job, run }) {
             onPress={() => run(command, job)}
           />
         ))}
+        <IconButton
+          icon={CircleX}
+          label={t('status:action.cancel')}
+          className="-me-2 self-center"
+          onPress={() => run('cancel', job)}
+        />
       </View>
     </Card>
   );

@@ -9,6 +9,7 @@ import {
   orderDay,
   placeInDay,
 } from '@core/job-writes';
+import { jobInput } from '@core/schemas/job';
 
 export const isOnDay = (job, date) =>
   job.scheduledDate === date && DAY_STATUSES.includes(job.status);
@@ -20,7 +21,9 @@ const dayOf = (jobs, date) =>
 
 function edit(jobs, before, { body, at }) {
   if (!before) return jobs;
-  const job = applyEdit(before, body, at);
+  // The server ignores any other field, so none may show.
+  const changes = Object.entries(body).filter(([field]) => field in jobInput.shape);
+  const job = applyEdit(before, Object.fromEntries(changes), at);
   const changed = isRescheduled(before, job)
     ? placeInDay(dayOf(jobs, job.scheduledDate), job)
     : [job];
