@@ -6,7 +6,7 @@ const LONGEST_RANGE = 20;
 /** The same for "12a", "12 A" and "12-a"; for "20-22" and "20/22"; for "8 с1" and "8, стр. 1". */
 export const numberKey = (number) =>
   fold(number)
-    .replace(/^вл?\.?\s*(?=\d)/, '')
+    .replace(/^(вл?|д|дом)\.?\s*(?=\d)/, '')
     .replace(/корп(ус)?/g, 'к')
     .replace(/стр(оение)?/g, 'с')
     .replace(/[абвгдекс]/g, (letter) => LATIN_TWINS[letter])

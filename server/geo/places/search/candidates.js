@@ -35,7 +35,7 @@ export function openCandidates(db) {
       if (ids.length < PAGE) break;
       [wider, ids] = [ids, page.all(`${match} AND cells:${anyOf(cells)}`)];
     }
-    return [...ids, ...wider];
+    return [...ids, ...wider.slice(0, PAGE / 2)];
   }
 
   return function findCandidates(terms, { houseValue, near }) {

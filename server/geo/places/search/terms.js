@@ -21,7 +21,8 @@ export function createTermMaker(vocabulary, { tokens }) {
   const hasStart = memoize(vocabulary.hasStart);
   const correct = memoize(vocabulary.correct);
   const synonyms = memoize((word) => synonymsOf(word).filter(has));
-  const isCodeOnly = tokens.length <= 2 && tokens.every(({ word }) => hasDigit(word));
+  const isPostcode =
+    tokens.length <= 2 && tokens.every(({ word }) => hasDigit(word)) && tokens[0]?.word.length > 2;
 
   function termOf(token, { isLast, isBeside, hasNumber, isLoose }) {
     const { word } = token;
@@ -30,7 +31,7 @@ export function createTermMaker(vocabulary, { tokens }) {
     if (has(word)) words.set(word, 0);
 
     // With no other number, "Landstrasse 94" is a house and not the start of a postcode.
-    const mayGoOn = hasDigit(word) ? isLast && (hasNumber || isCodeOnly) : isLast || isLoose;
+    const mayGoOn = hasDigit(word) ? isLast && (hasNumber || isPostcode) : isLast || isLoose;
     if (mayGoOn && !isBeside && !isUnspaced(word) && hasStart(word)) {
       starts.set(word, isLast ? COST.unfinished : COST.cutShort);
     }
