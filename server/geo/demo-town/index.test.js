@@ -13,13 +13,13 @@ test('has thousands of addresses, each of which search puts first', async () => 
 });
 
 test('any two addresses are at most a quarter of an hour apart by road', async () => {
-  const addresses = await places.sample(80, 2);
+  const addresses = await places.sample(120, 2);
   const drives = await Promise.all(
     addresses.slice(1).map((to, at) => router.route(addresses[at], to)),
   );
   expect(drives).not.toContain(null);
   const longest = Math.max(...drives.map(({ seconds }) => seconds));
-  expect(longest).toBeGreaterThan(9 * 60);
+  expect(longest).toBeGreaterThan(12 * 60);
   expect(longest).toBeLessThan(16 * 60);
 });
 
