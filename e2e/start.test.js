@@ -121,6 +121,25 @@ test('acceptance check 12: Route opens driving directions to the coordinates', a
     ]);
 });
 
+test('a double tap makes one trip, and does not land on Arrived', async () => {
+  await openToday();
+  const start = page.getByRole('button', { name: 'Start', exact: true });
+  await start.waitFor();
+  await page.evaluate(() => {
+    new MutationObserver(() => {
+      const buttons = [...document.querySelectorAll('[role=button]')];
+      const arrived = buttons.find(({ textContent }) => textContent === 'Arrived');
+      if (arrived) window.isBusyAtFirst ??= arrived.ariaDisabled === 'true';
+    }).observe(document.body, { subtree: true, childList: true, characterData: true });
+  });
+  await start.dblclick();
+
+  await expect.poll(() => page.evaluate(() => window.isBusyAtFirst)).toBe(true);
+  await tripBar(page).waitFor();
+  expect(await statusOfJob()).toBe('en_route');
+  expect(ok(await owner.get('/plan')).tripsStarted).toBe(1);
+});
+
 test('a trip outlasts a reload and an outage, and Stop sharing ends the link', async () => {
   await openToday();
   const trip = await setOff();

@@ -8,6 +8,7 @@ import Button from '@/components/ui/Button';
 import IconButton from '@/components/ui/IconButton';
 import Text from '@/components/ui/Text';
 import { call } from '@/services/outreach';
+import { shortAddress } from '@/utils/short-address';
 import EtaHeadline from './EtaHeadline';
 import LinkChip from './LinkChip';
 import ResendButtons from './ResendButtons';
@@ -20,7 +21,7 @@ export default function TripSheet({ trip, job, actions, onLayout }) {
   return (
     <View
       onLayout={onLayout}
-      className="absolute inset-x-0 bottom-0 max-h-[72%] rounded-t-2xl border border-b-0 border-line bg-white"
+      className="absolute inset-x-0 bottom-0 max-h-[64%] rounded-t-2xl border border-b-0 border-line bg-white"
     >
       <View className="flex-row items-center gap-1 pb-2 pe-1 ps-4 pt-3">
         <EtaHeadline />
@@ -41,7 +42,7 @@ export default function TripSheet({ trip, job, actions, onLayout }) {
         <View className="gap-3 px-4 pb-3">
           <TroubleNotices onText={() => actions.sendLink('sms')} onShareHere={actions.shareHere} />
           <View>
-            <Text weight="medium">{[job.unit, job.addressText].filter(Boolean).join(', ')}</Text>
+            <Text weight="medium">{[job.unit, shortAddress(job)].filter(Boolean).join(', ')}</Text>
             {job.accessNotes ? <Text variant="detail">{job.accessNotes}</Text> : null}
           </View>
           <LinkChip trip={trip} />

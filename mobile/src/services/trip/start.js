@@ -17,7 +17,7 @@ import {
 } from './refusals';
 import { createTrip } from './server';
 
-// Arrived takes Start's place, and cannot be undone, so the button outlasts a double tap.
+// Arrived takes Start's place, and cannot be undone, so it stays busy for a second tap.
 const DOUBLE_TAP_MS = 700;
 
 /** The job to drive to, or null if the owner backs out. */
@@ -90,13 +90,13 @@ async function runStart(tapped, messages) {
   showServerAction(job.id, 'start');
   // Android refuses to start tracking once the share sheet has put the app behind.
   if (await insistOnTracking(trip)) await handOverLink(job, trip, messages);
+  await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
 }
 
 /** Everything behind the Start button. `messages` comes from `useCustomerMessage`. */
 export async function startTrip(job, messages) {
   if (useTripActivity.getState().startingJobId) return;
   useTripActivity.setState({ startingJobId: job.id });
-  const doubleTapOver = new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
   try {
     await runStart(job, messages);
   } catch (error) {
@@ -104,7 +104,6 @@ export async function startTrip(job, messages) {
     toast.error(i18n.t('trip:notStarted'), errorMessage(error));
     refreshJobs();
   } finally {
-    await doubleTapOver;
     useTripActivity.setState({ startingJobId: null });
   }
 }
