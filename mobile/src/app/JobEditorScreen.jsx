@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { blankJob } from '@core/job-writes';
+import { isDay } from '@core/scheduling';
 import WithJob from '@/components/job-detail/WithJob';
 import JobForm from '@/components/job-editor/JobForm';
 import { useRefusedWrite } from '@/hooks/useOutbox';
@@ -9,7 +10,7 @@ const BLANK = blankJob(null, 0);
 
 /** Edits `jobId`, books `fromJobId` again, mends a refused write, or adds a job on `date`. */
 export default function JobEditorScreen({ route: { params = {} } }) {
-  const { jobId, fromJobId, refusedWriteId, date = null } = params;
+  const { jobId, fromJobId, refusedWriteId, date } = params;
   // Saving discards the refused write while this screen is still closing.
   const stored = useRefusedWrite(refusedWriteId);
   const [refused, setRefused] = useState(stored);
@@ -30,5 +31,5 @@ export default function JobEditorScreen({ route: { params = {} } }) {
       </WithJob>
     );
   }
-  return <JobForm start={{ ...BLANK, scheduledDate: date }} />;
+  return <JobForm start={{ ...BLANK, scheduledDate: isDay(date) ? date : null }} />;
 }

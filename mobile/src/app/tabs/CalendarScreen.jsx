@@ -2,6 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, View } from 'react-native';
+import { isDay } from '@core/scheduling';
 import DayAgenda from '@/components/calendar/DayAgenda';
 import DayPicker from '@/components/calendar/DayPicker';
 import IconButton from '@/components/ui/IconButton';
@@ -14,7 +15,7 @@ import { useToday } from '@/hooks/useToday';
 export default function CalendarScreen({ navigation, route }) {
   const { t } = useTranslation();
   const today = useToday();
-  const day = route.params?.date ?? today;
+  const day = isDay(route.params?.date) ? route.params.date : today;
   const dayQuery = useDayJobs(day);
   const refresh = usePullToRefresh(dayQuery.refetch);
   const [view, setView] = useState('month');

@@ -42,7 +42,7 @@ export default function RequestRow({ job }) {
       <Avatar name={job.customer.name} />
       <View className="flex-1 gap-1">
         <View className="flex-row items-center justify-between gap-3">
-          <Text variant="row" weight="semibold" numberOfLines={1} className="shrink">
+          <Text variant="row" weight="semibold" numberOfLines={1} className="flex-1">
             {job.customer.name}
           </Text>
           <Text variant="detail">

@@ -14,6 +14,9 @@ import { placeValues } from '@/utils/job-form-values';
 import { shortAddress } from '@/utils/short-address';
 import { setValues } from './set-values';
 
+// Right-to-left text would reverse the groups of digits.
+const PHONE_ORDER = { writingDirection: 'ltr' };
+
 function RepeatCustomers({ control, name, onPick }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -79,7 +82,11 @@ export default function CustomerFields({ form, findsRepeats }) {
         enterKeyHint: 'next',
         onSubmitEditing: () => form.setFocus('customer.phone'),
       })}
-      {field('customer.phone', { label: t('jobs:editor.phone'), inputMode: 'tel' })}
+      {field('customer.phone', {
+        label: t('jobs:editor.phone'),
+        inputMode: 'tel',
+        style: PHONE_ORDER,
+      })}
       <Controller
         control={control}
         name="whatsappOptIn"
