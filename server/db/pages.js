@@ -14,7 +14,7 @@ export const pageAfter = (query, last) =>
     .limit(PAGE_SIZE)
     .execute();
 
-/** Every row of `readAfter(last)`, a page at a time, so that memory stays flat and other work gets its turn. */
+/** Each page of `readAfter(last)` in turn, so that memory stays flat and other work gets its turn. */
 export async function* allPages(readAfter) {
-  for (let page = await readAfter(); page.length; page = await readAfter(page.at(-1))) yield* page;
+  for (let page = await readAfter(); page.length; page = await readAfter(page.at(-1))) yield page;
 }

@@ -17,6 +17,10 @@ test('field case 10: a booking across a clock change keeps its wall-clock time',
     expect.arrayContaining(['DTSTART:20270329T080000Z', 'DTEND:20270329T100000Z']),
   );
 
+  server.clock.advance(1);
+  ok(await owner.patch(`/jobs/${job.id}`, { request: 'Changed' }));
+  expect(await feedLines(url)).toContainEqual(expect.stringMatching(/^DESCRIPTION:.*Changed$/));
+
   server.clock.set('2027-03-28T23:30:00Z');
   expect(ok(await owner.get('/today')).jobs).toMatchObject([
     { id: job.id, windowStart: '09:00', windowEnd: '11:00' },

@@ -1,5 +1,7 @@
+import { setImmediate } from 'node:timers/promises';
 import { TZDate } from '@date-fns/tz';
 import ical from 'ical-generator';
+import { LRUCache } from 'lru-cache';
 import { formatPhone } from '#core/phone.js';
 
 const REFRESH_SECONDS = 15 * 60;
@@ -23,10 +25,29 @@ const eventOf = (job, { timeZone, country }) => ({
   description: [formatPhone(job.customer.phone, country), job.request].filter(Boolean).join('\n'),
 });
 
-export const calendarOf = (business, jobs) =>
-  ical({
+const END = 'END:VCALENDAR';
+
+// Calendars ask again and again for events that have not changed, and each is slow to write.
+const written = new LRUCache({ max: 10_000 });
+
+async function eventText(job, business) {
+  const key = [job.id, job.updatedAt, business.timeZone, business.country].join();
+  if (!written.has(key)) {
+    // Live trips get their turn between events.
+    await setImmediate();
+    const alone = ical({ events: [eventOf(job, business)] }).toString();
+    written.set(key, alone.slice(alone.indexOf('BEGIN:VEVENT'), alone.lastIndexOf(END)));
+  }
+  return written.get(key);
+}
+
+export async function calendarOf(business, jobs) {
+  const empty = ical({
     name: business.name,
     prodId: { company: 'Service Technician Tracker', product: 'Jobs' },
     ttl: REFRESH_SECONDS,
-    events: jobs.map((job) => eventOf(job, business)),
   }).toString();
+  let events = '';
+  for (const job of jobs) events += await eventText(job, business);
+  return `${empty.slice(0, empty.lastIndexOf(END))}${events}${END}\r\n`;
+}

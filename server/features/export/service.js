@@ -25,7 +25,7 @@ export const createExportService = ({ db }) => ({
         ...copied('scheduledDate', 'windowStart', 'windowEnd', 'status'),
         name: (job) => job.customer.name,
         phone: (job) => job.customer.phone,
-        ...copied('addressText', 'unit', 'accessNotes', 'request', 'notes', 'source', 'lat', 'lng'),
+        ...copied('addressText', 'unit', 'accessNotes', 'request', 'notes', 'source'),
         preferredDays: (job) => job.preferredDays.join(' '),
         ...shared(business),
         ...copied('id', 'customerId'),
