@@ -17,6 +17,9 @@ import { createTestDatabase } from './database.js';
 import { demoGeo } from './geo.js';
 import { emailsTo } from './outbox.js';
 
+/** Nothing in a test may reach a real service, and fetch refuses this port without connecting. */
+export const NOWHERE = 'http://127.0.0.1:9';
+
 /** Stands still at `start`, an ISO instant, or runs with real time if there is none. Either can be moved. */
 export function testClock(start) {
   const base = start ? () => Date.parse(start) : Date.now;
@@ -26,6 +29,32 @@ export function testClock(start) {
     advance: (ms) => void (offset += ms),
     set: (instant) => void (offset = Date.parse(instant) - base()),
   };
+}
+
+/** A signed-in owner with a business, and `addJob`, which books today at a real address. */
+export async function newOwner(server, details) {
+  const { adapters, clock } = server;
+  const owner = await signIn(server);
+  const business = ok(await owner.put('/business', { ...MARLOW, ...details }));
+  let jobCount = 0;
+  async function addJob(fields) {
+    const [{ text, placeId, lat, lng }] = await adapters.geo.places.sample(1, (jobCount += 1));
+    return ok(
+      await owner.put(`/jobs/${randomUUID()}`, {
+        customer: { name: 'Dana Whitlock', phone: '+12025550143' },
+        addressText: text,
+        placeId,
+        lat,
+        lng,
+        request: 'Kitchen tap drips',
+        scheduledDate: dayIn(clock.now(), business.timeZone),
+        windowStart: '09:00',
+        windowEnd: '11:00',
+        ...fields,
+      }),
+    );
+  }
+  return { ...owner, business, addJob };
 }
 
 async function openInMemory() {
@@ -44,8 +73,7 @@ export async function startTestServer({ now, env, geo, adapters: standIns, onDis
   const config = readConfig({
     DATA_DIR: dataDir,
     DATABASE_URL: postgres?.url,
-    // Nothing in a test may reach the real service.
-    WHATSAPP_API_URL: 'http://127.0.0.1:9',
+    WHATSAPP_API_URL: NOWHERE,
     ...env,
   });
   const clock = testClock(now);
@@ -74,31 +102,6 @@ export async function startTestServer({ now, env, geo, adapters: standIns, onDis
   const { port } = app.server.address();
   const url = `http://127.0.0.1:${port}`;
 
-  /** A signed-in owner with a business, and `addJob`, which books today at a real address. */
-  async function newOwner(details) {
-    const owner = await signIn(server);
-    const business = ok(await owner.put('/business', { ...MARLOW, ...details }));
-    let jobCount = 0;
-    async function addJob(fields) {
-      const [{ text, placeId, lat, lng }] = await adapters.geo.places.sample(1, (jobCount += 1));
-      return ok(
-        await owner.put(`/jobs/${randomUUID()}`, {
-          customer: { name: 'Dana Whitlock', phone: '+12025550143' },
-          addressText: text,
-          placeId,
-          lat,
-          lng,
-          request: 'Kitchen tap drips',
-          scheduledDate: dayIn(clock.now(), business.timeZone),
-          windowStart: '09:00',
-          windowEnd: '11:00',
-          ...fields,
-        }),
-      );
-    }
-    return { ...owner, business, addJob };
-  }
-
   const server = {
     app,
     url,
@@ -109,7 +112,7 @@ export async function startTestServer({ now, env, geo, adapters: standIns, onDis
     keys,
     adapters,
     logLines,
-    newOwner,
+    newOwner: (details) => newOwner(server, details),
     public: httpClient(url),
     signIn: (email) => signIn(server, email),
     emailsTo: (address) => emailsTo(dataDir, address),
