@@ -40,10 +40,11 @@ async function addSockets(app) {
       for (const socket of app.websocketServer.clients) socket.close(SERVICE_RESTART);
     },
   });
-  // The plugin would accept a socket at any address, and log that address.
-  app.addHook('onRequest', (request, reply, done) =>
-    done(request.ws && !request.routeOptions.url?.endsWith('/ws') ? notFound() : undefined),
-  );
+  // The plugin would accept a socket at any address, log that address, and give plain HTTP a bare 404.
+  app.addHook('onRequest', (request, reply, done) => {
+    const isSocketRoute = Boolean(request.routeOptions.url?.endsWith('/ws'));
+    done(request.ws === isSocketRoute ? undefined : notFound());
+  });
 }
 
 /** What every route shares: validation, errors, languages, headers and limits. */
