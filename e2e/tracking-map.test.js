@@ -136,3 +136,24 @@ test("in the owner app's web view, a tap or a drag chooses the door, and a pin f
   await expect.poll(() => page.getByRole('button', { name: 'Recentre the map' }).count()).toBe(0);
   await expect.poll(async () => Math.abs(await offset())).toBeLessThan(3);
 });
+
+test("in the owner app's web view, the markers stay above a sheet that rises and folds", async () => {
+  const { points, job } = await startDrive(suite.server);
+  const page = await suite.open({ url: `${suite.server.url}/map/embed` });
+  const trip = { type: 'show', canPick: false, position: points[0], destination: job };
+  const show = (bottomInset) =>
+    page.evaluate((message) => window.postMessage(message, '*'), { ...trip, bottomInset });
+  const lowestMarker = () =>
+    page
+      .locator('.map-van, .map-pin')
+      .evaluateAll((markers) => Math.max(...markers.map((one) => one.getBoundingClientRect().y)));
+
+  await show(740);
+  await page.locator('.map-van-disc').waitFor();
+  expect(await lowestMarker()).toBeGreaterThan(50);
+  expect(await lowestMarker()).toBeLessThan(104);
+
+  for (const bottomInset of [600, 500, 400, 300, 100]) await show(bottomInset);
+  await expect.poll(lowestMarker).toBeGreaterThan(550);
+  expect(await lowestMarker()).toBeLessThan(744);
+});

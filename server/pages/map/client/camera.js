@@ -4,6 +4,8 @@ import { prefersStillness } from './van.js';
 const CLOSE_ZOOM = 17;
 const ONE_POINT_ZOOM = 16;
 const PADDING = { top: 72, right: 52, bottom: 48, left: 52 };
+const MAX_PADDING_SHARE = 0.6;
+const MIN_ROOM = 100;
 
 // The padding has room for a move of this share of the framed distance, so the view can rest.
 const DRIFT_SHARE = 0.09;
@@ -11,8 +13,16 @@ const MIN_DRIFT_METRES = 20;
 // The view also held where the van glided from. Only after a long glide is it worth closing in.
 const PASSING_PATIENCE = 5;
 
+/** In a strip of map too low for the padding, the padding shrinks. */
+function paddingFor(height, bottomInset) {
+  const room = Math.max(MIN_ROOM, height - bottomInset);
+  const share = Math.min(1, (room * MAX_PADDING_SHARE) / (PADDING.top + PADDING.bottom));
+  const covered = Math.max(0, height - room);
+  return { ...PADDING, top: PADDING.top * share, bottom: PADDING.bottom * share + covered };
+}
+
 /** Keeps the van and the door in view, until the viewer takes the map over. */
-export function createCamera(surface, onFollowingChange) {
+export function createCamera(surface, element, onFollowingChange) {
   let isFollowing = true;
   let framed = null;
   let wanted = null;
@@ -21,7 +31,7 @@ export function createCamera(surface, onFollowingChange) {
     if (!isFollowing || !wanted) return;
     const { points, passing, bottomInset, zoom } = wanted;
     surface.fit([...points, ...passing], {
-      padding: { ...PADDING, bottom: PADDING.bottom + bottomInset },
+      padding: paddingFor(element.clientHeight, bottomInset),
       maxZoom: zoom ?? (points.length > 1 ? CLOSE_ZOOM : ONE_POINT_ZOOM),
       animate: animate && !prefersStillness(),
     });

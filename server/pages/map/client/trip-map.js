@@ -34,7 +34,11 @@ export function createTripMap(root, { onPick } = {}) {
     const { createSurface } = await load();
     const surface = await createSurface(element, settings, { onTap: pick, onRefused: useKeyless });
     if (mine !== attempt) return;
-    const camera = createCamera(surface, (isFollowing) => (part('follow').hidden = isFollowing));
+    const camera = createCamera(
+      surface,
+      root,
+      (isFollowing) => (part('follow').hidden = isFollowing),
+    );
     stage = { surface, camera };
     root.dataset.provider = provider;
     draw();

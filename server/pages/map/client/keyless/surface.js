@@ -24,6 +24,27 @@ export function createSurface(element, { tilesUrl, center }, { onTap }) {
   map.on('click', ({ latlng }) => onTap(toPlace(latlng.wrap())));
   addStreetsLayer(map, tilesUrl);
 
+  function fit(points, { padding, maxZoom, animate }) {
+    waitingFit = null;
+    map.invalidateSize({ pan: false });
+    map.fitBounds(points, {
+      paddingTopLeft: [padding.left, padding.top],
+      paddingBottomRight: [padding.right, padding.bottom],
+      maxZoom,
+      animate,
+      duration: 0.8,
+    });
+  }
+
+  // Leaflet drops a new view while it animates a zoom, so the newest one waits for the end.
+  let isZooming = false;
+  let waitingFit = null;
+  map.on('zoomanim', () => (isZooming = true));
+  map.on('zoomend', () => {
+    isZooming = false;
+    requestAnimationFrame(() => isZooming || waitingFit?.());
+  });
+
   return {
     addMarker(content, position, { onDrop, zIndex }) {
       const marker = new Marker(position, {
@@ -38,15 +59,9 @@ export function createSurface(element, { tilesUrl, center }, { onTap }) {
       return { moveTo: (to) => marker.setLatLng(to), remove: () => marker.remove() };
     },
 
-    fit(points, { padding, maxZoom, animate }) {
-      map.invalidateSize({ pan: false });
-      map.fitBounds(points, {
-        paddingTopLeft: [padding.left, padding.top],
-        paddingBottomRight: [padding.right, padding.bottom],
-        maxZoom,
-        animate,
-        duration: 0.8,
-      });
+    fit(points, options) {
+      if (isZooming) waitingFit = () => fit(points, options);
+      else fit(points, options);
     },
 
     zoomBy: (steps) => map.setZoom(map.getZoom() + steps),
