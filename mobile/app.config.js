@@ -64,7 +64,8 @@ module.exports = {
       'react-native-maps',
       { androidGoogleMapsApiKey: androidMapsKey, iosGoogleMapsApiKey: iosMapsKey },
     ],
-    ['expo-localization', { supportsRTL: true }],
+    // Its supportsRTL option would undo, at each start, a direction that was chosen in Settings.
+    'expo-localization',
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

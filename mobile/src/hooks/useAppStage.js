@@ -2,7 +2,7 @@ import { useIsRestoring, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { businessQuery } from '@/services/business';
 import { watchConnection } from '@/services/connection-watch';
-import { restoreLanguage } from '@/services/language';
+import { offerRestartIfNeeded, restoreLanguage } from '@/services/language';
 import { restoreSession } from '@/services/session';
 import { useSession } from '@/stores/session';
 
@@ -17,7 +17,10 @@ export function useAppStage() {
   const business = useQuery({ ...businessQuery, enabled: isSignedIn });
 
   useEffect(() => {
-    Promise.allSettled([restoreSession(), restoreLanguage()]).then(() => setStarted(true));
+    Promise.allSettled([restoreSession(), restoreLanguage()]).then(() => {
+      setStarted(true);
+      offerRestartIfNeeded();
+    });
     return watchConnection();
   }, []);
 

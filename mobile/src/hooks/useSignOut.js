@@ -11,7 +11,9 @@ const WAYS = { here: signOutHere, everywhere: signOutEverywhere };
 export function useSignOut() {
   const { t } = useTranslation();
 
-  const { mutate, isPending } = useAction(async () => {
+  const { mutate, isPending } = useAction((way) => WAYS[way]());
+
+  async function signOut() {
     const count = await waitingWrites();
     const way = await ask({
       icon: LogOut,
@@ -23,8 +25,8 @@ export function useSignOut() {
         { label: t('common:cancel') },
       ],
     });
-    await WAYS[way]?.();
-  });
+    if (way) mutate(way);
+  }
 
-  return { signOut: () => mutate(), isSigningOut: isPending };
+  return { signOut, isSigningOut: isPending };
 }

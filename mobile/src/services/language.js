@@ -14,14 +14,19 @@ export async function restoreLanguage() {
   await speak(usePreferences.getState().language ?? deviceLanguage());
 }
 
-export async function chooseLanguage(language) {
-  await usePreferences.setState({ language });
-  await speak(language);
-  if (!needsRestartFor(language)) return;
+/** On a phone, the layout's direction follows the language only after a restart. */
+export async function offerRestartIfNeeded() {
+  if (!needsRestartFor(i18n.language)) return;
   const restart = await confirm({
     title: i18n.t('settings:language.restartTitle'),
     body: i18n.t('settings:language.restartBody'),
     confirmLabel: i18n.t('settings:language.restart'),
   });
   if (restart) await restartApp();
+}
+
+export async function chooseLanguage(language) {
+  await usePreferences.setState({ language });
+  await speak(language);
+  await offerRestartIfNeeded();
 }

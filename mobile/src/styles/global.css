@@ -12,6 +12,16 @@
   text-align: right;
 }
 
+/* A long link or name wraps inside its row, as it does on phones. */
+:where(html) .line-start {
+  min-width: 0;
+}
+
+/* The toast library turns pointer events back on for what it holds. */
+html .toast-layer * {
+  pointer-events: none !important;
+}
+
 :where(html) :focus-visible {
   outline: 2px solid theme('colors.link');
   outline-offset: 1px;

@@ -26,7 +26,7 @@ export default function WelcomeScreen({ navigation }) {
           className="m-2 self-end"
           onPress={() => setChoosingLanguage(true)}
         />
-        <View className="grow items-center justify-center gap-4 px-6 pb-12">
+        <View className="grow items-center justify-center gap-4 px-6 pb-6">
           <Wordmark />
           <Text variant="row" weight="normal" tone="dim" className="max-w-xs text-center">
             {t('auth:tagline')}

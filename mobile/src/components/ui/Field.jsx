@@ -6,7 +6,7 @@ import FieldFrame, { fieldBox } from './FieldFrame';
 /** A labelled text input. `counter` is a length limit to show; longer text is kept, not cut. */
 export default function Field({ label, hint, error, counter, className, value, ...input }) {
   const text = String(value ?? '');
-  const align = useIsRightToLeft() ? 'text-right' : 'text-left';
+  const textAlign = useIsRightToLeft() ? 'right' : 'left';
   return (
     <FieldFrame
       label={label}
@@ -22,8 +22,8 @@ export default function Field({ label, hint, error, counter, className, value, .
         value={text}
         placeholderTextColor={colors.outline}
         textAlignVertical={input.multiline ? 'top' : 'center'}
-        className={`text-[16px] text-ink ${align} ${fieldBox(error)}`}
-        style={input.multiline && { minHeight: 104 }}
+        className={`text-[16px] text-ink ${fieldBox(error)}`}
+        style={[{ textAlign }, input.multiline && { minHeight: 124 }]}
         {...input}
       />
     </FieldFrame>

@@ -40,7 +40,7 @@ const CONFIG = {
 export default function ToastHost() {
   const { top } = useSafeAreaInsets();
   return (
-    <View className="pointer-events-none absolute inset-0">
+    <View className="toast-layer pointer-events-none absolute inset-0">
       <Toast config={CONFIG} topOffset={top + 72} swipeable={false} />
     </View>
   );
