@@ -166,7 +166,7 @@ describe('Plan', () => {
 });
 
 describe('WhatsApp Settings', () => {
-  test('names each missing credential, and keeps them when WhatsApp is out of reach', async () => {
+  test('names each missing credential, and keeps them when WhatsApp refuses one', async () => {
     await renderApp(owner, 'WhatsAppSettings');
     await screen.findByText('Not connected');
     await type('Phone number ID', '1001');
@@ -177,7 +177,7 @@ describe('WhatsApp Settings', () => {
     await type('Access token', 'made-up-token');
     await type('App secret', 'made-up-secret');
     await press('Connect');
-    await screen.findByText(/WhatsApp could not be reached/);
+    await screen.findByText(/WhatsApp refused this token/);
     expect(screen.getByLabelText('Access token')).toHaveDisplayValue('made-up-token');
   });
 });

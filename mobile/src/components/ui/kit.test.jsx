@@ -1,4 +1,4 @@
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform, Text } from 'react-native';
@@ -8,15 +8,18 @@ import { queryClient } from '@/services/query-client';
 import DateField from './DateField';
 import TimeField from './TimeField';
 
+jest.mock('@/services/log', () => ({ log: { error: jest.fn() } }));
+
 /** Opens a field's system picker and picks an instant. Resolves to the picker's props. */
 async function pick(field, instant) {
   await showBusiness({ country: 'US', timeZone: 'America/Chicago' });
-  const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
   render(<QueryClientProvider client={queryClient}>{field}</QueryClientProvider>);
   fireEvent.press(screen.getByRole('button'));
 
   const isAndroid = Platform.OS === 'android';
-  const picker = isAndroid ? open.mock.lastCall[0] : screen.UNSAFE_getByType(DateTimePicker).props;
+  const picker = isAndroid
+    ? DateTimePickerAndroid.open.mock.lastCall[0]
+    : screen.getByTestId('system-picker').props;
   act(() => picker.onValueChange({}, new Date(instant)));
   if (!isAndroid) fireEvent.press(screen.getByRole('button', { name: 'Done' }));
   return picker;
