@@ -51,6 +51,10 @@ export function useDayPlan(dayJobs) {
       driveSeconds: driveLookup(times, homeArea),
       activeEtaSeconds: tripMinutes && tripMinutes * 60,
     };
-    return { ...forecastDay(input), findBestOrder: () => bestOrder(input) };
+    function findBestOrder() {
+      const proposal = bestOrder(input);
+      return proposal && { ...proposal, jobs };
+    }
+    return { ...forecastDay(input), findBestOrder };
   }, [jobs, now, timeZone, times, homeArea, tripMinutes]);
 }

@@ -1,4 +1,5 @@
 import { startTransition, useEffect, useMemo, useState } from 'react';
+import { shallow } from 'zustand/shallow';
 import { isOpen } from '@core/job-status';
 
 // More finished jobs than this would push the next one's buttons off a small screen.
@@ -7,6 +8,26 @@ const MOST_FINISHED_SHOWN = 2;
 const FIRST_ROWS = 4;
 const MORE_ROWS = 3;
 const MORE_AFTER_MS = 50;
+
+const LATE_STEP_MINUTES = 5;
+const LONGEST_LATE_MINUTES = 60;
+
+/** Rounded up, and Infinity past an hour, where a forecast is too vague for a figure. */
+const roundLate = (minutes) =>
+  minutes > LONGEST_LATE_MINUTES
+    ? Infinity
+    : Math.ceil(minutes / LATE_STEP_MINUTES) * LATE_STEP_MINUTES;
+
+/** Hands back the earlier object for each row that is unchanged, which the list then skips. */
+function createRowKeeper() {
+  let kept = new Map();
+  return (rows) => {
+    kept = new Map(
+      rows.map((row) => [row.id, shallow(kept.get(row.id), row) ? kept.get(row.id) : row]),
+    );
+    return [...kept.values()];
+  };
+}
 
 const withStatus = (jobs, status) => jobs.find((job) => job.status === status);
 
@@ -27,8 +48,9 @@ function useGrowingLimit(total) {
 }
 
 /** The rows of Today's list. `foldable` counts the finished jobs that lead it, if they are many. */
-export function useDayRows(jobs, stops, isUnfolded) {
+export function useDayRows({ jobs, stops, startingJobId, isUnfolded }) {
   const limit = useGrowingLimit(jobs.length);
+  const [keep] = useState(createRowKeeper);
 
   return useMemo(() => {
     const firstOpen = jobs.findIndex((job) => isOpen(job.status));
@@ -40,8 +62,15 @@ export function useDayRows(jobs, stops, isUnfolded) {
       const { driveSeconds = null, lateMinutes = 0 } = (isOpen(job.status) && stops[job.id]) || {};
       const hasDrive = driveSeconds > 0 && job.status === 'scheduled';
       const driveMinutes = hasDrive ? Math.ceil(driveSeconds / 60) : null;
-      return { id: job.id, job, isNext: job === next, driveMinutes, lateMinutes };
+      return {
+        id: job.id,
+        job,
+        isNext: job === next,
+        isStarting: job.id === startingJobId,
+        driveMinutes,
+        lateMinutes: roundLate(lateMinutes),
+      };
     });
-    return { rows, foldable };
-  }, [jobs, stops, isUnfolded, limit]);
+    return { rows: keep(rows), foldable };
+  }, [jobs, stops, startingJobId, isUnfolded, limit, keep]);
 }

@@ -1,5 +1,5 @@
-// Each hook gives `{data, isPending, error, refetch}`, with waiting writes already shown. Stored
-// data is never an error, however the last refresh went.
+// Each hook gives `{data, isPending, isError, error, refetch}`, with waiting writes already shown.
+// Stored data is never an error, however the last refresh went.
 import { replaceEqualDeep, useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo, useState, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
@@ -28,7 +28,14 @@ function useShown(select) {
 
 function toResult(data, query) {
   const error = data === undefined ? query.error : null;
-  return { data, error, isPending: data === undefined && !error, refetch: query.refetch };
+  const isError = Boolean(error);
+  return {
+    data,
+    error,
+    isError,
+    isPending: data === undefined && !isError,
+    refetch: query.refetch,
+  };
 }
 
 const ifKnown = (list, isComplete) => (isComplete || list.length > 0 ? list : undefined);
@@ -45,6 +52,12 @@ export function useTodayJobs() {
   );
   return toResult(useShown(select), query);
 }
+
+export const useIsDayEmpty = (date) =>
+  useStore(
+    engine.shown,
+    ({ jobs, hasAgenda }) => hasAgenda && lists.dayList(jobs, date).length === 0,
+  );
 
 const selectInbox = ({ jobs, hasAgenda }) => ifKnown(lists.inboxList(jobs), hasAgenda);
 

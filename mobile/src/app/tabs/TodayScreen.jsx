@@ -4,19 +4,29 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import UndoBar from '@/components/job/UndoBar';
 import Day from '@/components/today/Day';
-import ErrorState from '@/components/ui/ErrorState';
 import IconButton from '@/components/ui/IconButton';
-import LoadingState from '@/components/ui/LoadingState';
+import Loaded from '@/components/ui/Loaded';
 import Screen from '@/components/ui/Screen';
 import { useFormat } from '@/hooks/useFormat';
-import { useTodayJobs } from '@/hooks/useJobs';
+import { useIsDayEmpty, useTodayJobs } from '@/hooks/useJobs';
 import { useToday } from '@/hooks/useToday';
+
+// Apart from the screen, so that a change to a job does not render the header again.
+function Content({ onAdd }) {
+  const query = useTodayJobs();
+  return (
+    <Loaded query={query}>
+      {(day) => <Day day={day} onAdd={onAdd} onRefresh={query.refetch} />}
+    </Loaded>
+  );
+}
 
 export default function TodayScreen({ navigation }) {
   const { t } = useTranslation();
   const format = useFormat();
   const date = useToday();
-  const { data: day, error, isPending, refetch } = useTodayJobs();
+  // An empty day has its own, larger Add job.
+  const isEmpty = useIsDayEmpty(date);
   const addJob = () => navigation.navigate('JobEditor', { date });
 
   const actions = (
@@ -27,7 +37,7 @@ export default function TodayScreen({ navigation }) {
         variant="onDark"
         onPress={() => navigation.navigate('Search')}
       />
-      {day?.jobs.length !== 0 && (
+      {!isEmpty && (
         <IconButton
           icon={Plus}
           label={t('today:addJob')}
@@ -46,9 +56,7 @@ export default function TodayScreen({ navigation }) {
       actions={actions}
       scroll={false}
     >
-      {isPending && <LoadingState />}
-      {error && <ErrorState error={error} onRetry={refetch} />}
-      {day && <Day day={day} onAdd={addJob} onRefresh={refetch} />}
+      <Content onAdd={addJob} />
       <View className="absolute inset-x-3 bottom-3">
         <UndoBar />
       </View>

@@ -1,11 +1,11 @@
 import Waypoints from 'lucide-react-native/icons/waypoints';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '@/components/ui/Button';
 import { toast } from '@/services/toast';
 import BestOrderSheet from './BestOrderSheet';
 
-export default function BestOrder({ date, jobs, findBestOrder }) {
+function BestOrder({ date, findBestOrder }) {
   const { t } = useTranslation();
   const [proposal, setProposal] = useState(null);
 
@@ -28,7 +28,7 @@ export default function BestOrder({ date, jobs, findBestOrder }) {
       {proposal && (
         <BestOrderSheet
           date={date}
-          jobs={jobs}
+
           proposal={proposal}
           onClose={() => setProposal(null)}
         />
@@ -36,3 +36,5 @@ export default function BestOrder({ date, jobs, findBestOrder }) {
     </>
   );
 }
+
+export default memo(BestOrder);

@@ -18,13 +18,13 @@ function describeGain(t, { savedSeconds, savedLateMinutes }) {
 }
 
 /** Shows a proposal from core's `bestOrder`. Nothing changes unless it is accepted. */
-export default function BestOrderSheet({ date, jobs, proposal, onClose }) {
+export default function BestOrderSheet({ date, proposal, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { reorderDay } = useJobWrites();
   const [gain, cost] = describeGain(t, proposal);
   const waiting = proposal.jobIds
-    .map((id) => jobs.find((job) => job.id === id))
+    .map((id) => proposal.jobs.find((job) => job.id === id))
     .filter((job) => job?.status === 'scheduled');
 
   async function accept() {

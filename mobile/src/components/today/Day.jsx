@@ -65,7 +65,7 @@ export default function Day({ day, onAdd, onRefresh }) {
                 onPress={() => scrollRef.current.scrollTo({ y: unfinishedTop.current })}
               />
             )}
-            {canReorder && <BestOrder date={date} jobs={jobs} findBestOrder={findBestOrder} />}
+            {canReorder && <BestOrder date={date} findBestOrder={findBestOrder} />}
           </View>
         )}
         {jobs.length === 0 ? (

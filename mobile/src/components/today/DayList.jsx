@@ -15,12 +15,9 @@ export default function DayList({ date, jobs, stops, startingJobId, run, scrollR
   const { t } = useTranslation();
   const { reorderDay } = useJobWrites();
   const [isUnfolded, setUnfolded] = useState(false);
-  const { rows, foldable } = useDayRows(jobs, stops, isUnfolded);
+  const { rows, foldable } = useDayRows({ jobs, stops, startingJobId, isUnfolded });
 
-  const renderRow = useCallback(
-    ({ item: { id, ...row } }) => <JobRow {...row} isStarting={id === startingJobId} run={run} />,
-    [startingJobId, run],
-  );
+  const renderRow = useCallback(({ item: { id, ...row } }) => <JobRow {...row} run={run} />, [run]);
 
   function saveOrder({ data, fromIndex, toIndex }) {
     if (fromIndex !== toIndex)

@@ -3,6 +3,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Play from 'lucide-react-native/icons/play';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { actionsFor } from '@core/job-status';
@@ -17,9 +18,23 @@ const MAIN_ACTIONS = {
 
 const GLOVE_SIZED = { minHeight: 56 };
 
+const SECOND_TAP_MS = 600;
+
+/** The next job slides under the thumb that completed the last, where a double tap would start it. */
+function useHasJustBecomeNext(isNext) {
+  const [wasNext, setWasNext] = useState(isNext);
+  useEffect(() => {
+    if (wasNext === isNext) return undefined;
+    const timer = setTimeout(setWasNext, SECOND_TAP_MS, isNext);
+    return () => clearTimeout(timer);
+  }, [wasNext, isNext]);
+  return isNext && !wasNext;
+}
+
 /** An open job's next step, and Route. They wrap under each other when the text is large. */
 export default function JobActions({ job, isNext, isStarting, run }) {
   const { t } = useTranslation();
+  const hasJustBecomeNext = useHasJustBecomeNext(isNext);
   const [action] = actionsFor(job.status);
   const { key, icon } = MAIN_ACTIONS[action];
   const sizing = isNext ? { size: 'large' } : { style: GLOVE_SIZED };
@@ -31,6 +46,7 @@ export default function JobActions({ job, isNext, isStarting, run }) {
         icon={icon}
         variant={isNext ? 'primary' : 'outline'}
         busy={isStarting}
+        disabled={hasJustBecomeNext}
         className="max-w-full grow-[4]"
         onPress={() => run(action, job)}
       />

@@ -4,8 +4,6 @@ import { Pressable } from 'react-native';
 import Text from '@/components/ui/Text';
 import Fact from './Fact';
 
-const LONGEST_FORECAST_MINUTES = 60;
-
 export default function LateWarning({ minutes, onPress }) {
   const { t } = useTranslation();
   return (
@@ -15,9 +13,7 @@ export default function LateWarning({ minutes, onPress }) {
       className="min-h-[44px] flex-row flex-wrap items-center justify-between gap-x-3 rounded-xl bg-dangerSoft px-3 py-2 active:opacity-70"
     >
       <Fact icon={AlarmClock} tone="danger" weight="semibold" className="max-w-full">
-        {minutes > LONGEST_FORECAST_MINUTES
-          ? t('today:late.overAnHour')
-          : t('today:late.forecast', { minutes })}
+        {minutes === Infinity ? t('today:late.overAnHour') : t('today:late.forecast', { minutes })}
       </Fact>
       <Text variant="detail" tone="danger" className="max-w-full underline">
         {t('today:late.action')}

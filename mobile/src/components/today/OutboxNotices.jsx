@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isolate } from '@core/format';
@@ -62,7 +63,7 @@ function RefusedWrite({ write: { id, kind, job, body, error } }) {
 }
 
 /** What the server refused, and how much has yet to reach it. */
-export default function OutboxNotices() {
+function OutboxNotices() {
   const { t } = useTranslation();
   const refused = useRefusedWrites();
   const stuck = useStuckWriteCount();
@@ -75,3 +76,5 @@ export default function OutboxNotices() {
     </>
   );
 }
+
+export default memo(OutboxNotices);
