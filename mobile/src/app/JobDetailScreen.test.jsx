@@ -39,6 +39,20 @@ test('the buttons follow the job from scheduled to completed', async () => {
   expect(hasButton('Book again')).toBe(true);
 });
 
+test('cancelling a trip, and arriving without one, each ask first', async () => {
+  const { owner, job } = await openJob();
+  await owner.api.put(`/trips/${randomUUID()}`, { jobId: job.id });
+  await press('Cancel trip');
+  await screen.findByText('Cancel this trip?');
+  await press('Cancel trip');
+  await untilStored(owner, job.id, { status: 'scheduled' });
+
+  await press('I’m already here');
+  await screen.findByText('No tracking link will be sent.');
+  await press(/^Arrived$/);
+  await untilStored(owner, job.id, { status: 'arrived' });
+});
+
 test('a job that moves keeps its time where that is free, and the customer is told', async () => {
   const { owner, job } = await openJob({ windowStart: '09:15', windowEnd: '10:00' });
   const day = dayAhead(owner, 2);

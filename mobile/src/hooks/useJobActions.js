@@ -43,6 +43,25 @@ export function useJobActions(job) {
     if (await act(job, 'cancel')) offerMessage('cancelled', job);
   }
 
+  async function arriveWithoutTrip() {
+    const isConfirmed = await confirm({
+      title: t('today:here.title', { name: isolate(job.customer.name) }),
+      body: t('today:here.body'),
+      confirmLabel: t('status:action.arrive'),
+    });
+    if (isConfirmed) act(job, 'arrive');
+  }
+
+  async function cancelTrip() {
+    const isConfirmed = await confirm({
+      title: t('trip:confirm.cancel'),
+      confirmLabel: t('trip:cancel'),
+      cancelLabel: t('trip:confirm.keep'),
+      destructive: true,
+    });
+    if (isConfirmed) act(job, 'cancelTrip');
+  }
+
   async function remove() {
     const isConfirmed = await isSure({
       icon: Trash,
@@ -64,5 +83,13 @@ export function useJobActions(job) {
     if (isConfirmed) erasing.mutate(job);
   }
 
-  return { decline, cancel, remove, erase, isErasing: erasing.isPending };
+  return {
+    decline,
+    cancel,
+    arriveWithoutTrip,
+    cancelTrip,
+    remove,
+    erase,
+    isErasing: erasing.isPending,
+  };
 }

@@ -10,14 +10,12 @@ import { actionsFor, isOpen } from '@core/job-status';
 import Group from '@/components/ui/Group';
 import Row from '@/components/ui/Row';
 import { useJobActions } from '@/hooks/useJobActions';
-import { useJobWrites } from '@/hooks/useJobWrites';
 
 /** What the transition table allows besides the pinned buttons, then the ways to remove a job. */
 export default function MoreActions({ job }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { act } = useJobWrites();
-  const { cancel, remove, erase, isErasing } = useJobActions(job);
+  const { arriveWithoutTrip, cancelTrip, cancel, remove, erase, isErasing } = useJobActions(job);
   const others = actionsFor(job.status).slice(1);
 
   return (
@@ -30,10 +28,10 @@ export default function MoreActions({ job }) {
         />
       )}
       {others.includes('arrive') && (
-        <Row icon={Flag} label={t('jobs:action.arrive')} onPress={() => act(job, 'arrive')} />
+        <Row icon={Flag} label={t('today:here.action')} onPress={arriveWithoutTrip} />
       )}
       {others.includes('cancelTrip') && (
-        <Row icon={Undo2} label={t('trip:cancel')} onPress={() => act(job, 'cancelTrip')} />
+        <Row icon={Undo2} label={t('trip:cancel')} onPress={cancelTrip} />
       )}
       {others.includes('cancel') && (
         <Row icon={Ban} label={t('status:action.cancel')} onPress={cancel} />

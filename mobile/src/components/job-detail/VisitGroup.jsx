@@ -51,7 +51,7 @@ export default function VisitGroup({ job, onReschedule }) {
       {job.status === 'en_route' && !isLive && (
         <Row
           icon={Play}
-          label={t('jobs:action.shareAgain')}
+          label={t('today:shareAgain')}
           busy={startingJobId === job.id}
           onPress={() => start(job)}
         />
