@@ -33,6 +33,7 @@ export async function ownerAppRoutes(app) {
   function sendApp(request, reply) {
     if (!isOwnerAppBuilt()) throw notFound('app_not_built');
     const path = request.params['*'] ?? '';
+    if (path.includes('\0')) throw notFound();
     // Any other address is one of the app's screens.
     const isFile = /\.\w+$/.test(path);
     const isHashed = /^(_expo|assets)\//.test(path);
