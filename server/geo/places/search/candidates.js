@@ -28,14 +28,18 @@ export function openCandidates(db) {
     'select places.*, words from names join places on places.id = place where names.id = ?',
   );
 
-  /** Closes in on `near` until a page holds all that is there. */
+  /** Closes in on `near` until a page holds all that is there. `crowded` is the last that did not. */
   function closeIn(match, near) {
-    let [wider, ids] = [[], page.all(match)];
-    for (const cells of near ? cellsAround(near) : []) {
-      if (ids.length < PAGE) break;
-      [wider, ids] = [ids, page.all(`${match} AND cells:${anyOf(cells)}`)];
+    const circles = near
+      ? cellsAround(near).map((cells) => `${match} AND cells:${anyOf(cells)}`)
+      : [];
+    let [wider, crowded] = [[], null];
+    for (const circle of [match, ...circles]) {
+      const ids = page.all(circle);
+      if (ids.length < PAGE) return { ids: [...ids, ...wider.slice(0, PAGE / 2)], crowded };
+      [wider, crowded] = [ids, circle];
     }
-    return [...ids, ...wider.slice(0, PAGE / 2)];
+    return { ids: wider, crowded };
   }
 
   return function findCandidates(terms, { houseValue, near }) {
@@ -44,9 +48,12 @@ export function openCandidates(db) {
       : terms;
     if (needed.length === 0 || !needed.every(isKnown)) return [];
     const match = matchAll(needed);
-    const ids = closeIn(match, near);
-    if (ids.length >= PAGE && houseValue >= 0) {
-      ids.push(...closeIn(`${match} AND numbers:${houseValue}`, near));
+    const { ids, crowded } = closeIn(match, near);
+    if (crowded && houseValue >= 0) {
+      // Too many streets fit, so ask for those that have the number: nearby, or else anywhere.
+      const withNumber = (circle) => page.all(`${circle} AND numbers:${houseValue}`);
+      const nearby = withNumber(crowded);
+      ids.push(...(nearby.length > 0 || crowded === match ? nearby : withNumber(match)));
     }
     return [...new Set(ids)].map((id) => load.get(id));
   };
