@@ -65,9 +65,16 @@ async function openInMemory() {
 
 /**
  * The real app on a real port, with an in-memory database unless `onDisk`. `env` holds settings,
- * `geo` another region, and `adapters` stand-ins for outside services.
+ * `geo` another region, and `adapters` stand-ins for outside services. `fill(config)` runs first.
  */
-export async function startTestServer({ now, env, geo, adapters: standIns, onDisk = false } = {}) {
+export async function startTestServer({
+  now,
+  env,
+  geo,
+  adapters: standIns,
+  onDisk = false,
+  fill,
+} = {}) {
   const dataDir = await mkdtemp(join(tmpdir(), 'tracker-test-'));
   const postgres = await createTestDatabase();
   const config = readConfig({
@@ -76,6 +83,7 @@ export async function startTestServer({ now, env, geo, adapters: standIns, onDis
     WHATSAPP_API_URL: NOWHERE,
     ...env,
   });
+  await fill?.(config);
   const clock = testClock(now);
   const keys = await loadKeys(dataDir);
   const logLines = [];
