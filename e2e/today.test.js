@@ -168,6 +168,17 @@ test('a server that never answers leaves stored jobs on screen, through midnight
   await see('Omar Haddad');
 });
 
+test('after the server restarts, Today catches up and follows other devices again', async () => {
+  const [dana, omar] = await bookDay(owner, 2);
+  page = await openToday(browser, server, { owner });
+  await expect.poll(() => namesShown(page)).toEqual(['Dana', 'Omar']);
+  await server.restart();
+  await owner.delete(`/jobs/${dana.id}`);
+  await expect.poll(() => namesShown(page)).toEqual(['Omar']);
+  await owner.patch(`/jobs/${omar.id}`, { unit: 'Flat 9' });
+  await see('Flat 9', rowOf(page, 'Omar'));
+});
+
 test('at 320 points with doubled text and a long name, nothing leaves the screen', async () => {
   const [first] = await bookDay(owner, 3, 0);
   const customer = { name: `Dana ${'Featherstonehaugh'.repeat(4)}`, phone: '+12025550143' };

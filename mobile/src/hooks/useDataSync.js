@@ -5,6 +5,7 @@ import { businessQuery } from '@/services/business';
 import { i18n } from '@/services/i18n';
 import { engine, jobsQuery, refreshJobs } from '@/services/jobs/sync';
 import { onLive, startLive, wakeLive } from '@/services/live';
+import { navigationRef } from '@/services/navigation';
 import { queryClient } from '@/services/query-client';
 import { toast } from '@/services/toast';
 import { useConnection } from '@/stores/connection';
@@ -23,7 +24,8 @@ function comeBack() {
 
 // Today explains a refusal, but the owner may be on another screen.
 function announceRefusal({ refused }, before) {
-  if (before.isOpen && refused.length > before.refused.length) {
+  const isNew = before.isOpen && refused.length > before.refused.length;
+  if (isNew && navigationRef.getCurrentRoute()?.name !== 'Today') {
     toast.error(i18n.t('common:notSaved'), refused.at(-1).error.message);
   }
 }

@@ -68,7 +68,7 @@ export function useJobCommands({ date, jobs, stops }, onReschedule) {
       ['arriveWithoutTrip', t('today:here.action'), job.status === 'scheduled'],
       ['start', t('today:shareAgain'), job.status === 'en_route' && trip?.jobId !== job.id],
       ['call', t('common:call'), true],
-      ['reschedule', t('today:reschedule'), job.status === 'scheduled'],
+      ['reschedule', t('jobs:schedule.move'), job.status === 'scheduled'],
       ['moveUp', t('today:moveUp'), place > 0],
       ['moveDown', t('today:moveDown'), place < jobs.length - 1],
     ];
@@ -101,8 +101,8 @@ export function useJobCommands({ date, jobs, stops }, onReschedule) {
       confirmLabel: t('status:action.arrive'),
     }),
     cancelTrip: actIfSure('cancelTrip', {
-      title: (name) => t('today:cancelTrip.title', { name }),
-      confirmLabel: t('today:cancelTrip.action'),
+      title: (name) => t('today:cancelTrip', { name }),
+      confirmLabel: t('trip:cancel'),
       cancelLabel: t('common:back'),
       destructive: true,
     }),

@@ -40,7 +40,7 @@ export default function TodayScreen({ navigation }) {
       {!isEmpty && (
         <IconButton
           icon={Plus}
-          label={t('today:addJob')}
+          label={t('jobs:add')}
           variant="soft"
           className="me-3 ms-1"
           onPress={addJob}

@@ -13,7 +13,7 @@ export default function EmptyDay({ onAdd }) {
   return (
     <EmptyState icon={CalendarCheck} title={t('today:empty.title')} body={t('today:empty.body')}>
       <Button label={t('common:shareForm')} icon={Share2} onPress={() => shareFormLink(business)} />
-      <Button label={t('today:addJob')} icon={Plus} variant="outline" onPress={onAdd} />
+      <Button label={t('jobs:add')} icon={Plus} variant="outline" onPress={onAdd} />
     </EmptyState>
   );
 }

@@ -10,7 +10,7 @@ export default function LateWarning({ minutes, onPress }) {
     <Pressable
       role="button"
       onPress={onPress}
-      className="min-h-[44px] flex-row flex-wrap items-center justify-between gap-x-3 rounded-xl bg-dangerSoft px-3 py-2 active:opacity-70"
+      className="min-h-[44px] flex-row flex-wrap content-center items-center justify-between gap-x-3 rounded-xl bg-dangerSoft px-3 py-2 active:opacity-70"
     >
       <Fact icon={AlarmClock} tone="danger" weight="semibold" className="max-w-full">
         {minutes === Infinity ? t('today:late.overAnHour') : t('today:late.forecast', { minutes })}

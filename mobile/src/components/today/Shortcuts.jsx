@@ -13,7 +13,7 @@ const SHORTCUTS = {
   call: { key: 'common:call', icon: Phone },
   late: { key: 'today:late.action', icon: AlarmClock },
   arriveWithoutTrip: { key: 'today:here.action', icon: MapPinCheck },
-  cancelTrip: { key: 'today:cancelTrip.action', icon: CircleX },
+  cancelTrip: { key: 'trip:cancel', icon: CircleX },
   menu: { key: 'today:more', icon: Ellipsis },
 };
 

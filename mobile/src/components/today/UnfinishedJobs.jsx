@@ -13,7 +13,7 @@ const PAGE = 5;
 
 const CHOICES = [
   { command: 'complete', key: 'status:action.complete', variant: 'outline' },
-  { command: 'reschedule', key: 'today:reschedule', variant: 'secondary' },
+  { command: 'reschedule', key: 'jobs:schedule.move', variant: 'secondary' },
 ];
 
 function UnfinishedJob({ job, run }) {
