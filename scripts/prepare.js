@@ -8,6 +8,12 @@ const { npm_command: command, npm_config_local_prefix: project = ROOT } = proces
 const isPacking = command === 'pack' || command === 'publish';
 const isDependency = realpathSync(project) !== realpathSync(ROOT);
 
+// npm hands --global on to the install that prepares its clone, which then links to a temporary folder.
+if (process.env._PACOTE_NO_PREPARE_ && process.env.npm_config_global === 'true') {
+  console.error('npm cannot install this from git with --global. Leave that out, or use npm pack.');
+  process.exit(1);
+}
+
 if (isPacking || isDependency) {
   const { status } = spawnSync(
     process.execPath,

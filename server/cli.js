@@ -35,8 +35,14 @@ async function main([name = 'serve', ...args]) {
   await run({ args, config: readConfig(process.env) });
 }
 
+/** A stack helps only with a bug. The system's and the databases' messages already name the cause. */
+function explain(error) {
+  if (error instanceof OperatorError || error.syscall) return error.message;
+  const isFromDatabase = error.severity || String(error.code).startsWith('SQLITE_');
+  return isFromDatabase ? `The database refused: ${error.message}.` : error;
+}
+
 main(process.argv.slice(2)).catch((error) => {
-  // A system error's message already names the file or address.
-  console.error(error instanceof OperatorError || error.syscall ? error.message : error);
+  console.error(explain(error));
   process.exit(1);
 });
