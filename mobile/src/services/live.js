@@ -79,6 +79,7 @@ async function connect() {
   socket = new WebSocket(socketUrl('/ws'));
   socket.onopen = () => socket.send(JSON.stringify({ type: 'auth', token }));
   socket.onmessage = receive;
+  socket.onerror = () => {}; // A close follows every error.
   socket.onclose = ({ code }) => {
     retry();
     if (code === TOKEN_REFUSED) expireSession();
