@@ -1,6 +1,12 @@
 // Stand-ins for the phone's own services. Import the package in a test to steer or inspect one.
 
-globalThis.WebSocket = require('ws');
+// A real socket. Unlike Node's, a phone's does not throw an error that nobody listens for.
+globalThis.WebSocket = class extends require('ws') {
+  constructor(...address) {
+    super(...address);
+    this.on('error', () => {});
+  }
+};
 
 jest.mock('expo-constants', () => ({
   __esModule: true,

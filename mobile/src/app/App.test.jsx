@@ -111,7 +111,7 @@ describe('the session', () => {
     await waitFor(() => expect(screen.queryByText(/^Offline/)).toBeNull());
   });
 
-  test('with nothing stored and no signal, it offers to try again', async () => {
+  test('with nothing stored and no signal, it says why, and carries on once back online', async () => {
     const { token, userId, email } = await newOwner();
     goOffline();
     await renderApp({ token, userId, email });
