@@ -72,7 +72,6 @@ export async function up({ schema }) {
     .addColumn('tries', 'integer', notNull)
     .addPrimaryKeyConstraint('pushSubscriptionsKey', ['tripId', 'endpoint'])
     .execute();
-  await schema.createIndex('subscriptionsByDue').on('pushSubscriptions').column('dueAt').execute();
 
   await schema
     .createTable('usage')

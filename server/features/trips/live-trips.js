@@ -45,7 +45,9 @@ export function createLiveTrips({ db, clock, adapters: { bus }, log }) {
   function merge(trip, { progress, ...stored }) {
     if (!isSamePlace(trip.destination, stored.destination)) trip.navigation = null;
     if (progress.version > trip.progress.version) trip.progress = progress;
-    tell(Object.assign(trip, stored));
+    // A read that began before the reminder fired must not arm it again.
+    const reminderSentAt = trip.reminderSentAt ?? stored.reminderSentAt;
+    tell(Object.assign(trip, stored, { reminderSentAt }));
   }
 
   async function read(id, slot) {
@@ -131,6 +133,11 @@ export function createLiveTrips({ db, clock, adapters: { bus }, log }) {
     announceProgress(trip) {
       tell(trip);
       publish(trip.id, { type: 'progress', progress: trip.progress });
+    },
+
+    announceReminder(trip, reminderSentAt) {
+      tell(Object.assign(trip, { reminderSentAt }));
+      publish(trip.id, { type: 'changed' });
     },
 
     async announceChange(id) {

@@ -47,23 +47,23 @@ export function createReminders({ db, clock, adapters, links, log, services }, {
   }
 
   /** Starts the pushes that are due. A slow push service holds up neither pings nor the sweeper. */
-  async function pushDue() {
+  async function pushDue(tripId) {
     const now = clock.now();
-    for (const subscription of await subscriptions.claimDue(db, { now, retryAt: now + RETRY_MS })) {
+    for (const subscription of await subscriptions.claimDue(db, {
+      tripId,
+      now,
+      retryAt: now + RETRY_MS,
+    })) {
       background.run('Recording a pushed reminder', () => deliver(subscription));
     }
   }
 
   async function fire(trip) {
     const claim = { etaMinutes: minutesOf(trip.progress.eta), now: clock.now() };
-    const hasBrowsers = await transact(
-      db,
-      async (trx) =>
-        (await claimReminder(trx, trip.id, claim)) &&
-        subscriptions.makeDue(trx, trip.id, claim.now),
-    );
-    await live.announceChange(trip.id);
-    if (hasBrowsers) await pushDue();
+    // Another process has fired it, or knows of a newer choice.
+    if (!(await claimReminder(db, trip.id, claim))) return void (await live.reload(trip.id));
+    live.announceReminder(trip, claim.now);
+    await pushDue(trip.id);
   }
 
   function fireIfDue(trip) {

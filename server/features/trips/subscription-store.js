@@ -1,5 +1,5 @@
-// A subscription doubles as the outbox of its one reminder: `dueAt` is set when the reminder fires,
-// and the row goes once the push service has taken it.
+// A subscription doubles as the outbox of its one reminder: it is owed a push once its trip's reminder
+// has fired, and not again before `dueAt`. The row goes once the push service has taken it.
 
 export const listEndpoints = async (db, tripId) =>
   (
@@ -13,26 +13,25 @@ export const listEndpoints = async (db, tripId) =>
 export const saveSubscription = (db, { tripId, endpoint, ...details }) =>
   db
     .insertInto('pushSubscriptions')
-    .values({ tripId, endpoint, ...details, tries: 0 })
+    .values({ tripId, endpoint, ...details, dueAt: 0, tries: 0 })
     .onConflict((conflict) => conflict.columns(['tripId', 'endpoint']).doUpdateSet(details))
     .execute();
 
-/** True if the trip has any subscription. */
-export async function makeDue(db, tripId, now) {
-  const { numUpdatedRows } = await db
-    .updateTable('pushSubscriptions')
-    .set({ dueAt: now })
-    .where('tripId', '=', tripId)
-    .executeTakeFirst();
-  return numUpdatedRows > 0n;
-}
-
-/** Takes what is due, and keeps other processes from it until `retryAt`. */
-export const claimDue = (db, { now, retryAt }) =>
+/** Takes the pushes that are owed, for one trip or for all, and keeps other processes from them until `retryAt`. */
+export const claimDue = (db, { tripId, now, retryAt }) =>
   db
     .updateTable('pushSubscriptions')
     .set((eb) => ({ dueAt: retryAt, tries: eb('tries', '+', 1) }))
+    .$if(Boolean(tripId), (query) => query.where('tripId', '=', tripId))
     .where('dueAt', '<=', now)
+    .where(({ exists, selectFrom }) =>
+      exists(
+        selectFrom('trips')
+          .select('id')
+          .whereRef('trips.id', '=', 'pushSubscriptions.tripId')
+          .where('reminderSentAt', 'is not', null),
+      ),
+    )
     .returningAll()
     .execute();
 
