@@ -21,14 +21,14 @@ test('the demo, even late at night, has a day of jobs, two requests and a van th
     return ok(await server.public.get(`/t/${token}/state`)).status;
   }
 
-  const { jobs, newCount } = ok(await owner.get('/today'));
+  const { jobs } = ok(await owner.get('/today'));
   expect(jobs.map(({ status }) => status)).toEqual([
     'completed',
     'en_route',
     'scheduled',
     'scheduled',
   ]);
-  expect(newCount).toBe(2);
+  expect(ok(await owner.get('/jobs?status=new')).jobs).toHaveLength(2);
   expect(await driveToTheEnd(trip)).toBe('arrived');
   expect(await driveToTheEnd(await startTrip(owner, jobs[2]))).toBe('arrived');
 });
