@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
-import { fileURLToPath } from 'node:url';
+import { fileURLToPath, URL } from 'node:url';
 import { describe, expect, test } from 'vitest';
 import { LANGUAGE_CODES } from './languages.js';
 import { BUTTON_LIMIT } from './whatsapp.js';
