@@ -30,8 +30,10 @@ export const persistOptions = {
   buster: Constants.expoConfig.version,
   dehydrateOptions: {
     // Unlike the default, this keeps data whose latest refresh failed: that is when it is needed.
-    shouldDehydrateQuery: ({ state, meta }) =>
+    shouldDehydrateQuery: ({ queryKey, state, meta }) =>
       state.data !== undefined &&
+      // A stored "no business yet" would reopen Business Setup just after it was finished.
+      (state.data !== null || queryKey[0] !== 'business') &&
       meta?.persist !== false &&
       Date.now() - state.dataUpdatedAt < KEEP_MS,
   },
