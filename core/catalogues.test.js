@@ -1,4 +1,4 @@
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { fileURLToPath, URL } from 'node:url';
 import { describe, expect, test } from 'vitest';
@@ -25,12 +25,7 @@ const english = textsOf('en');
 const englishKeys = [...new Set(Object.keys(english).map((key) => key.replace(PLURAL_FORM, '')))];
 const placeholdersIn = (text) => [...new Set(text.match(/{{.*?}}|\$t\(.*?\)/g))].sort();
 
-// A language is checked from the moment it has the `common` catalogue. The rest are reported as to do.
-const isBegun = (language) => existsSync(join(root, 'core/locales', language, 'common.json'));
-for (const language of LANGUAGE_CODES.filter((code) => !isBegun(code)))
-  test.todo(`${language} is translated`);
-
-describe.each(LANGUAGE_CODES.filter(isBegun))('%s', (language) => {
+describe.each(LANGUAGE_CODES)('%s', (language) => {
   const rules = new Intl.PluralRules(language);
 
   test('has every key, in every plural form, and no other', () => {
