@@ -82,7 +82,7 @@ test('notes that are too long say so, and are still there on the next visit', as
   const { owner, job } = await openJob();
   const essay = 'x'.repeat(5001);
   await type('Notes', essay);
-  await screen.findByText('Too long. The limit is 5000.');
+  await screen.findByText('Too long. The limit is 5000 characters.');
   await press('Back');
   await goTo('JobDetail', { jobId: job.id });
 

@@ -55,7 +55,7 @@ test('each wrong field gets its own message', async () => {
   expect([status, body.error.fields]).toEqual([
     422,
     {
-      name: 'Too long. The limit is 60.',
+      name: 'Too long. The limit is 60 characters.',
       accentColor: 'Enter a colour like #1D4ED8.',
       timeZone: 'Choose a time zone from the list.',
       formDaysAhead: 'Enter 30 or less.',
