@@ -1,7 +1,6 @@
 import { gzipSync } from 'node:zlib';
-import sharp from 'sharp';
 import { afterAll, expect, test } from 'vitest';
-import { fillForm, makePhoto, sendForm } from '../test/booking.js';
+import { fillForm, makeCutPhoto, makePhoto, sendForm } from '../test/booking.js';
 import { accessibilityFaults, launchBrowser, openPhonePage } from '../test/browser.js';
 import { fromAnotherClient, ok } from '../test/client.js';
 import { useServer } from '../test/use-server.js';
@@ -88,25 +87,10 @@ test('a draft survives a reload, with its address and photos', async () => {
 
 test('field case 18: a broken or sixth photo is named, and the rest is kept', async () => {
   const { page, inbox, errorAt } = await openForm();
-  const whole = await sharp({
-    create: {
-      width: 800,
-      height: 800,
-      channels: 3,
-      noise: { type: 'gaussian', mean: 128, sigma: 30 },
-    },
-  })
-    .jpeg()
-    .toBuffer();
-  const cut = {
-    name: 'cut.jpg',
-    mimeType: 'image/jpeg',
-    buffer: whole.subarray(0, whole.length / 2),
-  };
   await fillForm(page, {
     days,
     photos: [
-      cut,
+      await makeCutPhoto('cut.jpg'),
       ...(await Promise.all([2, 3, 4, 5, 6].map((number) => makePhoto(`${number}.jpg`)))),
     ],
   });

@@ -15,6 +15,15 @@ export const makePhoto = async (
     .toBuffer(),
 });
 
+/** A JPEG that lacks its second half. Noise keeps its header a small part of it. */
+export async function makeCutPhoto(name) {
+  const noise = { type: 'gaussian', mean: 128, sigma: 30 };
+  const whole = await sharp({ create: { width: 800, height: 800, channels: 3, noise } })
+    .jpeg()
+    .toBuffer();
+  return { name, mimeType: 'image/jpeg', buffer: whole.subarray(0, whole.length / 2) };
+}
+
 /** Posts the order form with valid answers, but for `answers`. Each call is a new client unless `headers` say otherwise. */
 export async function book(
   server,

@@ -33,6 +33,7 @@ import * as routing from './routing/routes.js';
 import { createRoutingService } from './routing/service.js';
 import * as trips from './trips/routes.js';
 import { createTripsService } from './trips/service.js';
+import { createUploadsService } from './uploads/service.js';
 import * as whatsapp from './whatsapp/routes.js';
 import { createWhatsAppService } from './whatsapp/service.js';
 
@@ -54,6 +55,7 @@ export const SERVICES = {
   photos: createPhotosService,
   plan: createPlanService,
   routing: createRoutingService,
+  uploads: createUploadsService,
 };
 
 /** Each exports `ownerRoutes`, which need a session, or `publicRoutes`, or both. */

@@ -29,10 +29,7 @@ export function handleError(error, request, reply) {
   const message = t(`errors:code.${code}`);
   if (isFromBrowser(request)) {
     const heading = t(code === 'not_found' ? 'form:goneTitle' : 'common:failed');
-    return request.server.context.pages.send(reply, 'error', {
-      title: heading,
-      view: { heading, message },
-    });
+    return request.server.context.pages.sendError(reply, heading, message);
   }
   const fields = issues && fieldErrors(issues, t);
   return reply.type('application/json').send({ error: { code, message, fields } });

@@ -1,6 +1,4 @@
 import { createWriteStream } from 'node:fs';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { MAX_PHOTO_BYTES, MAX_PHOTO_MB } from '#core/job-limits.js';
@@ -49,23 +47,14 @@ async function readParts(request, folder, { field, maxFiles, fields }) {
   return uploads;
 }
 
-/**
- * Reads a multipart body, its text into `options.fields`, and calls `use(uploads)`. Files wait on
- * disk, so that memory does not grow with them, and are removed afterwards.
- */
-export async function withUpload(request, options, use) {
+/** Reads a multipart body: its text into `options.fields`, and its files into `folder`. Gives the files. */
+export async function readUploads(request, folder, options) {
   if (!request.isMultipart()) throw invalid([]);
-  const folder = await mkdtemp(join(tmpdir(), 'upload-'));
-  try {
-    const uploads = await readParts(request, folder, options).catch((error) => {
-      // The rest is discarded unread, since a sender that is cut off never sees the answer.
-      request.raw.unpipe().resume();
-      throw error instanceof HttpError || error.syscall || error.statusCode === 413
-        ? error
-        : invalid([]);
-    });
-    return await use(uploads);
-  } finally {
-    await rm(folder, { recursive: true, force: true });
-  }
+  return readParts(request, folder, options).catch((error) => {
+    // The rest is discarded unread, since a sender that is cut off never sees the answer.
+    request.raw.unpipe().resume();
+    throw error instanceof HttpError || error.syscall || error.statusCode === 413
+      ? error
+      : invalid([]);
+  });
 }

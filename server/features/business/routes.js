@@ -5,7 +5,6 @@ import { idParams } from '#core/schemas/fields.js';
 import { issueAt } from '#core/validation.js';
 import { invalid } from '../../errors.js';
 import { FOR_A_YEAR, instant, toInstant } from '../../http/responses.js';
-import { withUpload } from '../../http/upload.js';
 
 const text = z.string();
 
@@ -63,7 +62,7 @@ export async function ownerRoutes(app, { services, links, clock }) {
     '/business/logo',
     { schema: { summary: 'Upload the logo, as the multipart field `logo`', response } },
     (request) =>
-      withUpload(request, { field: 'logo', maxFiles: 1 }, async ([logo]) => {
+      services.uploads.receive(request, { field: 'logo', maxFiles: 1 }, async ([logo]) => {
         if (!logo) throw invalid([issueAt('logo', 'required')]);
         return present(await services.business.setLogo(request.business, logo));
       }),

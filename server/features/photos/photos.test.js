@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { MAX_PHOTO_BYTES } from '#core/job-limits.js';
-import { book, makePhoto } from '../../../test/booking.js';
+import { book, makeCutPhoto, makePhoto } from '../../../test/booking.js';
 import { ok } from '../../../test/client.js';
 import { sharedFile } from '../../../test/shared-data.js';
 import { useServer } from '../../../test/use-server.js';
@@ -45,17 +45,7 @@ test('field case 18: a sideways JPEG comes out upright, at 1600 px, without EXIF
 });
 
 test('field case 18: a truncated JPEG is refused by name', async () => {
-  const noise = await sharp({
-    create: {
-      width: 800,
-      height: 800,
-      channels: 3,
-      noise: { type: 'gaussian', mean: 128, sigma: 30 },
-    },
-  })
-    .jpeg()
-    .toBuffer();
-  const cut = { name: 'Küche.jpg', buffer: noise.subarray(0, noise.length / 2) };
+  const cut = await makeCutPhoto('Küche.jpg');
   expect(await refusal([await makePhoto('fine.jpg'), cut])).toEqual([
     422,
     expect.stringMatching(/^Küche\.jpg could not be read/),

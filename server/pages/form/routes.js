@@ -4,7 +4,6 @@ import { formSlug } from '#core/schemas/business.js';
 import { fieldErrors } from '#core/validation.js';
 import { HttpError, orNotFound } from '../../errors.js';
 import { clientOf } from '../../http/client.js';
-import { withUpload } from '../../http/upload.js';
 import { readerOf } from '../shared/render.js';
 import { blankAnswers, readAnswers } from './answers.js';
 import { sendForm } from './view.js';
@@ -18,7 +17,11 @@ export async function publicRoutes(app, context) {
   const { services, pages, adapters } = context;
 
   const sendGone = (reply) =>
-    pages.send(reply.code(404), 'missing', { title: reply.request.t('form:goneTitle') });
+    pages.sendError(
+      reply.code(404),
+      reply.request.t('form:goneTitle'),
+      reply.request.t('form:goneBody'),
+    );
 
   /** Without script, a refusal is the form again, with its answers and the addresses to pick from. */
   async function sendRefusal(reply, business, answers, error) {
@@ -59,7 +62,7 @@ export async function publicRoutes(app, context) {
 
       const fields = new URLSearchParams();
       try {
-        const id = await withUpload(
+        const id = await services.uploads.receive(
           request,
           { field: 'photos', maxFiles: MAX_PHOTOS, fields },
           async (uploads) => {

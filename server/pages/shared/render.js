@@ -78,5 +78,8 @@ export async function createPages({ links }) {
       .send(html);
   }
 
-  return { send };
+  const sendError = (reply, heading, message) =>
+    send(reply, 'error', { title: heading, view: { heading, message } });
+
+  return { send, sendError };
 }
