@@ -1,11 +1,10 @@
 import { link, mkdir } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { createFiles, FILES_FOLDER } from '../adapters/files.js';
+import { logoKey } from '../features/business/paths.js';
 import { deleteCustomerIfUnused } from '../features/customers/store.js';
 import { photoFolder, thumbPath } from '../features/photos/paths.js';
 import { batchesOf } from './tables.js';
-
-const logoKey = (business) => `${business.id}/logo-${business.logoId}.png`;
 
 const findRow = (db, table, id) =>
   db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();

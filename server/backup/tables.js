@@ -1,4 +1,5 @@
-import { SqliteAdapter, sql } from 'kysely';
+import { sql } from 'kysely';
+import { isSqlite } from '../db/is-sqlite.js';
 
 /** Few enough that the widest table stays under both databases' limits on parameters. */
 const ROWS_A_BATCH = 250;
@@ -45,9 +46,7 @@ async function* postgresBatches(trx, table) {
 
 /** A table's rows, a batch at a time. PostgreSQL must be in a transaction. */
 export const batchesOf = (db, table) =>
-  db.getExecutor().adapter instanceof SqliteAdapter
-    ? sqliteBatches(db, table)
-    : postgresBatches(db, table);
+  isSqlite(db) ? sqliteBatches(db, table) : postgresBatches(db, table);
 
 export async function copyTables(tables, source, target) {
   for (const table of tables) {

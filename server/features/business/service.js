@@ -6,6 +6,7 @@ import { foldForSearch } from '#core/text.js';
 import { issueAt } from '#core/validation.js';
 import { invalid, orNotFound, parseOrRefuse } from '../../errors.js';
 import { prepareLogo } from '../../images/prepare.js';
+import { logoKey } from './paths.js';
 import { addBusiness, findBusinessBy, updateBusiness } from './store.js';
 
 /** Readable on the side of a van, and unguessable enough not to list other businesses. */
@@ -16,8 +17,6 @@ function slugFor(name) {
     randomBytes(4).toString('hex'),
   ].join('-');
 }
-
-const logoKey = (business) => `${business.id}/logo-${business.logoId}.png`;
 
 function withPhoneRead(changes, country) {
   if (!changes.phone) return changes;

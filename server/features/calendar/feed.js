@@ -13,16 +13,26 @@ function instantOf(day, time, timeZone) {
   return new Date(+new TZDate(year, month - 1, date, hour, minute, timeZone));
 }
 
+export const EVENT_COLUMNS = [
+  'id',
+  'updatedAt',
+  'customerName',
+  'customerPhone',
+  'unit',
+  'addressText',
+  'request',
+];
+
 const eventOf = (job, { timeZone, country }) => ({
   id: job.id,
   start: instantOf(job.scheduledDate, job.windowStart, timeZone),
   end: instantOf(job.scheduledDate, job.windowEnd, timeZone),
   stamp: new Date(job.updatedAt),
   lastModified: new Date(job.updatedAt),
-  summary: job.customer.name,
+  summary: job.customerName,
   location: [job.unit, job.addressText].filter(Boolean).join(', '),
   // Access notes can hold door codes, which should not spread to a calendar's provider.
-  description: [formatPhone(job.customer.phone, country), job.request].filter(Boolean).join('\n'),
+  description: [formatPhone(job.customerPhone, country), job.request].filter(Boolean).join('\n'),
 });
 
 const END = 'END:VCALENDAR';

@@ -2,8 +2,8 @@ import { addDays, dayIn } from '#core/calendar-days.js';
 import { orNotFound } from '../../errors.js';
 import { randomToken } from '../../secrets.js';
 import { findBusinessBy } from '../business/store.js';
-import { listDays } from '../jobs/store.js';
-import { calendarOf } from './feed.js';
+import { listWindows } from '../jobs/store.js';
+import { calendarOf, EVENT_COLUMNS } from './feed.js';
 
 const DAYS_BACK = 14;
 const DAYS_AHEAD = 366;
@@ -18,10 +18,8 @@ export function createCalendarService({ db, clock, links, services }) {
   async function feed(token) {
     const business = orNotFound(await findBusinessBy(db, 'calendarToken', token));
     const today = dayIn(clock.now(), business.timeZone);
-    return calendarOf(
-      business,
-      await listDays(db, business.id, addDays(today, -DAYS_BACK), addDays(today, DAYS_AHEAD)),
-    );
+    const range = { from: addDays(today, -DAYS_BACK), to: addDays(today, DAYS_AHEAD) };
+    return calendarOf(business, await listWindows(db, business.id, range, EVENT_COLUMNS));
   }
 
   return {

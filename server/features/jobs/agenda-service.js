@@ -21,14 +21,10 @@ export function createAgendaService({ db, clock }) {
   }
 
   /** Each day that has jobs, with their number and the minutes that their windows add up to. */
-  async function calendar({ id }, { from, to }) {
+  async function calendar({ id }, range) {
     const days = new Map();
-    for (const { scheduledDate: date, windowStart, windowEnd } of await store.listWindows(
-      db,
-      id,
-      from,
-      to,
-    )) {
+    const windows = await store.listWindows(db, id, range);
+    for (const { scheduledDate: date, windowStart, windowEnd } of windows) {
       const { count = 0, minutes = 0 } = days.get(date) ?? {};
       days.set(date, {
         date,

@@ -9,9 +9,27 @@ const toPhoto = ({ id, width, height }) => ({
 });
 
 /** A job as core's rules and the API know it, with its `businessId`. */
-export const toJob = ({ customerName, customerPhone, searchText, ...row }, photoRows) => ({
-  ...row,
-  customer: { name: customerName, phone: customerPhone },
+export const toJob = (row, photoRows) => ({
+  // Each column is named, since copying "the rest" of a row takes several times as long.
+  id: row.id,
+  businessId: row.businessId,
+  customerId: row.customerId,
+  status: row.status,
+  source: row.source,
+  language: row.language,
+  addressText: row.addressText,
+  placeId: row.placeId,
+  lat: row.lat,
+  lng: row.lng,
+  unit: row.unit,
+  accessNotes: row.accessNotes,
+  request: row.request,
+  notes: row.notes,
+  scheduledDate: row.scheduledDate,
+  windowStart: row.windowStart,
+  windowEnd: row.windowEnd,
+  position: row.position,
+  customer: { name: row.customerName, phone: row.customerPhone },
   whatsappOptIn: Boolean(row.whatsappOptIn),
   approximate: Boolean(row.approximate),
   preferredDays: JSON.parse(row.preferredDays),

@@ -47,13 +47,10 @@ export const isJobIdTaken = async (db, id) =>
 export const listDay = async (db, businessId, day) =>
   (await load(db, onDays(db, businessId, day, day))).sort(compareJobs);
 
-/** Without photos, for the calendar feed. */
-export const listDays = async (db, businessId, from, to) =>
-  (await onDays(db, businessId, from, to).selectAll().execute()).map((row) => toJob(row, []));
-
-export const listWindows = (db, businessId, from, to) =>
+/** Rows with the day and window of each job in a range, and any other `columns`. */
+export const listWindows = (db, businessId, { from, to }, columns = []) =>
   onDays(db, businessId, from, to)
-    .select(['scheduledDate', 'windowStart', 'windowEnd'])
+    .select(['scheduledDate', 'windowStart', 'windowEnd', ...columns])
     .orderBy('scheduledDate')
     .execute();
 

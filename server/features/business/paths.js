@@ -1,0 +1,1 @@
+export const logoKey = (business) => `${business.id}/logo-${business.logoId}.png`;
