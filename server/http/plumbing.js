@@ -4,7 +4,6 @@ import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import websocket from '@fastify/websocket';
-import { serializerCompiler } from 'fastify-type-provider-zod';
 import { check } from '#core/validation.js';
 import { invalid, notFound } from '../errors.js';
 import { languageOf, translator } from '../i18n.js';
@@ -22,6 +21,12 @@ const validatorCompiler =
     const { data, error } = check(schema, input ?? {});
     return error ? { error: invalid(error.issues) } : { value: data };
   };
+
+/** Sends only what the schema names. Parsing is several times quicker than zod's encoding. */
+const serializerCompiler =
+  ({ schema }) =>
+  (answer) =>
+    JSON.stringify(schema.parse(answer));
 
 /** Clients send a JSON content type even with no body. */
 function allowEmptyJson(app) {
