@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import { createInstance } from 'i18next';
 import Negotiator from 'negotiator';
-import { firstKnownLanguage } from '#core/languages.js';
+import { firstKnownLanguage, LANGUAGE_CODES } from '#core/languages.js';
 
 const LOCALES = new URL('../core/locales/', import.meta.url);
 
@@ -16,12 +16,8 @@ function readLanguage(language) {
   );
 }
 
-const languages = readdirSync(LOCALES, { withFileTypes: true }).filter((entry) =>
-  entry.isDirectory(),
-);
-
 const i18n = createInstance({
-  resources: Object.fromEntries(languages.map(({ name }) => [name, readLanguage(name)])),
+  resources: Object.fromEntries(LANGUAGE_CODES.map((code) => [code, readLanguage(code)])),
   fallbackLng: 'en',
   initAsync: false,
   // Templates escape what they print; emails and messages are plain text.
@@ -32,8 +28,7 @@ i18n.init();
 export const translator = (language) => i18n.getFixedT(language);
 
 /** A whole namespace, for a page's script. */
-export const catalogue = (language, namespace) =>
-  i18n.getResourceBundle(language, namespace) ?? i18n.getResourceBundle('en', namespace);
+export const catalogue = (language, namespace) => i18n.getResourceBundle(language, namespace);
 
 /** The reader's first language that we have; else `fallback`, such as the business's. */
 export const languageOf = (request, fallback = 'en') =>
