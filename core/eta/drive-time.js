@@ -47,7 +47,7 @@ function speedThroughBend(before, after) {
 }
 
 /** For each step of the shape: its end, and the seconds that it takes usually and on a clear road. */
-function timeSteps(shape, edges) {
+export function timeSteps(shape, edges) {
   const lines = shape.slice(1).map((point, at) => offsetBetween(shape[at], point));
   const steps = [];
   for (const edge of edges) {
@@ -71,6 +71,15 @@ function offMapSteps(from, to) {
   return metres < OFF_MAP_FROM_METRES ? [] : [{ to, metres, seconds, clearSeconds: seconds }];
 }
 
+export const sumOf = (steps, key) => steps.reduce((sum, step) => sum + step[key], 0);
+
+/** The whole drive's seconds, as `timeRoute` gives them, for a path whose own time is known. */
+export function doorToDoorSeconds({ from, to, shape }, pathSeconds) {
+  const offMap = [...offMapSteps(from, shape[0]), ...offMapSteps(shape.at(-1), to)];
+  const seconds = pathSeconds + sumOf(offMap, 'seconds');
+  return Math.round(seconds > 0 ? seconds + PULL_UP_SECONDS : 0);
+}
+
 /**
  * Times the engine's path between two places: cruising speed by road, slower through bends, and
  * waits at side roads and signals.
@@ -84,7 +93,7 @@ export function timeRoute({ from, to, shape, edges }) {
   const leadIn = offMapSteps(from, shape[0]);
   const steps = [...leadIn, ...timeSteps(shape, edges), ...offMapSteps(shape.at(-1), to)];
   const places = [leadIn.length > 0 ? from : shape[0], ...steps.map((step) => step.to)];
-  const metres = steps.reduce((sum, step) => sum + step.metres, 0);
+  const metres = sumOf(steps, 'metres');
 
   function leftFromEachPoint(key, atEnd) {
     const left = [atEnd];

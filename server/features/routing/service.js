@@ -1,6 +1,6 @@
 import { invalid, tooOften } from '../../errors.js';
 
-// A long day is thousands of routes, so one business may not fill the engine's queue with them.
+// Days are worked out one at a time, so one business may not fill that queue.
 const DAYS_AT_ONCE = 4;
 const RETRY_AFTER_SECONDS = 5;
 

@@ -30,8 +30,8 @@ export const tilesDirIn = (regionDir) => path.resolve(regionDir, 'routing');
 
 /**
  * Valhalla's configuration for a folder of tiles. Its own generator needs Python, so valhalla.json
- * holds its defaults, cut down to cars, with less memory reserved, longer traces allowed, and a
- * search that stops sooner once it has a path (`threshold_delta`).
+ * holds its defaults, cut down to cars, with less memory reserved, longer traces allowed, and
+ * searches that stop sooner once they have a path (`threshold_delta`, `costmatrix`).
  */
 export function engineConfig(tilesDir) {
   const config = structuredClone(require('./valhalla.json'));

@@ -1,18 +1,21 @@
 import polyline from '@mapbox/polyline';
 import { metresBetween } from '#core/distance.js';
+import { nullIfNoWay } from './requests.js';
 
 const SHAPE_DECIMALS = 6;
 const SAME_PLACE_METRES = 20;
 
-const decodeShape = (shape) =>
+export const decodeShape = (shape) =>
   polyline.decode(shape, SHAPE_DECIMALS).map(([lat, lng]) => ({ lat, lng }));
 
-/**
- * Asks what roads a path that was just found runs on, which a route's own answer does not say.
- * The engine walks the path's edges without searching.
- */
-export const roadsRequest = (shape) => ({
-  encoded_polyline: shape,
+export const encodeShape = (shape) =>
+  polyline.encode(
+    shape.map(({ lat, lng }) => [lat, lng]),
+    SHAPE_DECIMALS,
+  );
+
+const ROADS_REQUEST = {
+  costing: 'auto',
   shape_match: 'walk_or_snap',
   filters: {
     action: 'include',
@@ -29,7 +32,7 @@ export const roadsRequest = (shape) => ({
       'node.intersecting_edge.road_class',
     ],
   },
-});
+};
 
 // Maps differ greatly in how many driveways and car parks they draw, so those do not count.
 const isStreet = (edge) => edge.road_class !== 'service_other';
@@ -47,18 +50,27 @@ const toEdge = (edge) => ({
   sideRoads: edge.end_node?.intersecting_edges?.filter(isStreet).length ?? 0,
 });
 
-/** For a leg whose roads the engine could not list: one road at the engine's average speed. */
-function asOneRoad(shape, { length, time }) {
-  const speed = (length / time) * 3600 || 1;
-  const edge = toEdge({ end_shape_index: shape.length - 1, road_class: 'trunk', speed });
-  return { shape, edges: [{ ...edge, limitKph: speed }] };
+/**
+ * The `{shape, edges}` of a path that was just found, as `timeRoute` takes them, or null if the
+ * engine cannot list them. A route's own answer does not say which roads it runs on, so the engine
+ * walks the path's edges, without searching.
+ */
+export async function findRoads(actor, encodedPath) {
+  const answer = await actor
+    .traceAttributes({ ...ROADS_REQUEST, encoded_polyline: encodedPath })
+    .catch(nullIfNoWay);
+  if (!answer?.edges.length) return null;
+  const shape = decodeShape(answer.shape);
+  const stopsShort =
+    answer.shape !== encodedPath &&
+    metresBetween(shape.at(-1), decodeShape(encodedPath).at(-1)) > SAME_PLACE_METRES;
+  return stopsShort ? null : { shape, edges: answer.edges.map(toEdge) };
 }
 
-/** A route's leg and the answer to its `roadsRequest` (or null), as `timeRoute` takes them. */
-export function readRoads(leg, answer) {
-  const legShape = decodeShape(leg.shape);
-  if (!answer?.edges.length) return asOneRoad(legShape, leg.summary);
-  const shape = answer.shape === leg.shape ? legShape : decodeShape(answer.shape);
-  const stopsShort = metresBetween(shape.at(-1), legShape.at(-1)) > SAME_PLACE_METRES;
-  return stopsShort ? asOneRoad(legShape, leg.summary) : { shape, edges: answer.edges.map(toEdge) };
+/** For a leg whose roads the engine could not list: one road at the engine's average speed. */
+export function asOneRoad(leg) {
+  const shape = decodeShape(leg.shape);
+  const speed = (leg.summary.length / leg.summary.time) * 3600 || 1;
+  const edge = toEdge({ end_shape_index: shape.length - 1, road_class: 'trunk', speed });
+  return { shape, edges: [{ ...edge, limitKph: speed }] };
 }

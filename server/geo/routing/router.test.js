@@ -123,15 +123,31 @@ describe('drive times', () => {
     expect(await router.route(at(0, 25), at(0, 35))).toBeNull();
   });
 
-  it('are the same in the matrix as in a route', async () => {
-    const [a, b] = [at(1, 20), at(15, 20)];
-    const there = (await router.route(a, b)).seconds;
-    const back = (await router.route(b, a)).seconds;
-    expect(await router.matrix([a, b, at(0, 80)])).toEqual([
-      [0, there, null],
-      [back, 0, null],
-      [null, null, null],
-    ]);
+  it.each([
+    ['along one road, and off the map', [at(1, 20), at(15, 20), at(8, 20.2), at(0, 80)]],
+    ['from a farm', [at(0, 25.5), at(5, 25)]],
+    ['to a house beside a motorway', [at(0, 50), at(9, 50.04)]],
+    ['between roads that do not meet', [at(0, 25), at(5, 25), at(0, 35), at(2, 35)]],
+    ['with nothing on the map', [at(0, 80), at(1, 80)]],
+  ])('are the same in the matrix as in a route: %s', async (_, points) => {
+    const matrix = await router.matrix(points);
+    for (const [row, from] of points.entries()) {
+      for (const [column, to] of points.entries()) {
+        const route = await router.route(from, to);
+        const seconds = from === to ? 0 : expect.closeTo(route?.seconds, -1);
+        expect(matrix[row][column]).toEqual(route && seconds);
+      }
+    }
+  });
+
+  it('do not wait for the day plans that were asked for first', async () => {
+    const finished = [];
+    const points = [at(1, 20), at(15, 20), at(29, 20)];
+    const days = Array.from({ length: 30 }, () =>
+      router.matrix(points).then(() => finished.push('day')),
+    );
+    await Promise.all([...days, endToEnd(ROADS.street).then(() => finished.push('route'))]);
+    expect(finished.at(-1)).toBe('day');
   });
 });
 
