@@ -1,5 +1,4 @@
 import { SECOND } from '#core/calendar-days.js';
-import { createInbox } from './inbox.js';
 
 export const CLOSE = {
   done: 1000,
@@ -32,10 +31,10 @@ class Connection {
 
   onMessage = () => {};
 
-  constructor(socket, stream, enqueue) {
+  constructor(socket, stream) {
     this.#socket = socket;
     this.#stream = stream;
-    socket.on('message', (data) => this.#count() && enqueue(() => this.onMessage(parse(data))));
+    socket.on('message', (data) => this.#count() && this.onMessage(parse(data)));
     socket.on('pong', () => this.#count());
     socket.on('ping', () => this.#count());
   }
@@ -84,7 +83,6 @@ class Connection {
 /** Gives each socket its heartbeat. They take turns, so that thousands never beat in the same second. */
 export function createConnections() {
   const turns = Array.from({ length: HEARTBEAT_SECONDS }, () => new Set());
-  const enqueue = createInbox();
   let adopted = 0;
   let ticks = 0;
 
@@ -95,7 +93,7 @@ export function createConnections() {
   const timer = setInterval(tick, SECOND).unref();
 
   function adopt(socket, stream) {
-    const connection = new Connection(socket, stream, enqueue);
+    const connection = new Connection(socket, stream);
     adopted += 1;
     const turn = turns[adopted % turns.length].add(connection);
     connection.onClose(() => turn.delete(connection));
