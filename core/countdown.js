@@ -2,7 +2,7 @@
 export const STALE_AFTER_MS = 2 * 60_000;
 
 /** Whether the van has gone quiet. `now` is the server's time, like every instant of a trip. */
-export function isStale(position, now) {
+function isStale(position, now) {
   return Boolean(position) && now - Date.parse(position.lastFixAt) > STALE_AFTER_MS;
 }
 

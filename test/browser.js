@@ -17,8 +17,7 @@ function findChromium() {
 export const launchBrowser = () =>
   chromium.launch({ executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] });
 
-/** Options for `browser.newContext`. */
-export const PHONE = {
+const PHONE = {
   viewport: { width: 390, height: 844 },
   isMobile: true,
   hasTouch: true,

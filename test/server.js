@@ -21,7 +21,7 @@ import { emailsTo } from './outbox.js';
 export const NOWHERE = 'http://127.0.0.1:9';
 
 /** Stands still at `start`, an ISO instant, or runs with real time if there is none. Either can be moved. */
-export function testClock(start) {
+function testClock(start) {
   const base = start ? () => Date.parse(start) : Date.now;
   let offset = 0;
   return {

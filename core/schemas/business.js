@@ -14,7 +14,7 @@ export const BUSINESS_LIMITS = {
   formHint: 200,
 };
 
-export const LINK_CHANNELS = ['share', 'sms', 'whatsapp'];
+const LINK_CHANNELS = ['share', 'sms', 'whatsapp'];
 
 /** Empty form texts fall back to the catalogue, in each customer's language. */
 export const BUSINESS_DEFAULTS = {

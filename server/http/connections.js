@@ -3,7 +3,7 @@ import { SECOND } from '#core/calendar-days.js';
 import { translator } from '../i18n.js';
 
 /** Well past five photos, so that a sender of too much can still read the refusal. */
-export const MAX_REQUEST_BYTES = 128 * 1024 * 1024;
+const MAX_REQUEST_BYTES = 128 * 1024 * 1024;
 const CHECK_MS = 100;
 const SHUTDOWN_MS = 5 * SECOND;
 

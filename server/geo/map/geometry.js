@@ -43,7 +43,7 @@ export function wind(ring, { isHole }) {
   return signedArea(ring) < 0 === isHole ? ring : ring.toReversed();
 }
 
-export const samePoint = (a, b) => a[0] === b[0] && a[1] === b[1];
+const samePoint = (a, b) => a[0] === b[0] && a[1] === b[1];
 export const isClosed = (line) => line.length > 3 && samePoint(line[0], line.at(-1));
 
 /** Joins lines that meet end to end. Unless `keepDirection`, a line may be turned round to fit. */
