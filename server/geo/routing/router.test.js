@@ -134,7 +134,7 @@ describe('drive times', () => {
     for (const [row, from] of points.entries()) {
       for (const [column, to] of points.entries()) {
         const route = await router.route(from, to);
-        const seconds = from === to ? 0 : expect.closeTo(route?.seconds, -1);
+        const seconds = from === to ? 0 : route && expect.closeTo(route.seconds, -1);
         expect(matrix[row][column]).toEqual(route && seconds);
       }
     }
