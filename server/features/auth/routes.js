@@ -36,7 +36,7 @@ export async function publicRoutes(app, { services: { auth } }) {
   );
 }
 
-export async function ownerRoutes(app, { services: { auth } }) {
+export async function ownerRoutes(app, { services: { auth, trips } }) {
   const config = { beforeSetup: true };
 
   app.get(
@@ -61,8 +61,10 @@ export async function ownerRoutes(app, { services: { auth } }) {
         response: NO_CONTENT,
       },
     },
-    async ({ session, body }, reply) => {
-      await auth.signOut(session.userId, body.everywhere ? null : session.id);
+    async ({ session, business, body }, reply) => {
+      const sessionId = body.everywhere ? null : session.id;
+      if (business) await trips.endForSignOut(business.id, sessionId);
+      await auth.signOut(session.userId, sessionId);
       return reply.code(204).send();
     },
   );

@@ -84,6 +84,9 @@ export function createEndings({ db, clock, services }, { live, tellOwner }) {
     arriveByDwell,
     endForJob,
     endForBusiness: (businessId) => endActive(businessId, 'cancelled', () => true),
+    /** A phone that is signed out can send no more pings. With no `sessionId`, all of them are. */
+    endForSignOut: (businessId, sessionId) =>
+      endActive(businessId, 'stopped', (trip) => !sessionId || trip.sessionId === sessionId),
     expireOverdue,
   };
 }

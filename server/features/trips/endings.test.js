@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { DAY, HOUR, SECOND } from '#core/calendar-days.js';
-import { ok } from '../../../test/client.js';
+import { ok, signIn } from '../../../test/client.js';
 import { startDrive, startTrip } from '../../../test/drive.js';
 import { startTestServer } from '../../../test/server.js';
 import { openViewer } from '../../../test/sockets.js';
@@ -121,4 +121,21 @@ test("the link's JSON is never cached, names no customer, and stays out of the l
   expect(JSON.stringify(body)).not.toMatch(/Dana|0143|tap drips/);
   expect(server.logLines.join()).not.toContain(van.trip.token);
   expect((await server.public.get('/t/%00/state')).status).toBe(404);
+});
+
+test.each([
+  ['on the phone that is driving stops the sharing', true, false, 'stopped'],
+  ['everywhere, from a second device, stops the sharing', false, true, 'stopped'],
+  ['on a second device leaves the trip running', false, false, null],
+])('signing out %s', async (_, isDriver, everywhere, endReason) => {
+  const [van, viewer] = await watchedDrive();
+  const device = isDriver ? van.owner : await signIn(server, van.owner.email);
+  ok(await device.post('/auth/sign-out', { everywhere }));
+
+  expect((await van.state()).endReason).toBe(endReason);
+  if (endReason) expect((await viewer.next('end')).reason).toBe(endReason);
+  else expect(await van.pingLater(van.points[2])).toEqual({ ended: false });
+  expect(await jobStatus({ ...van, owner: await signIn(server, van.owner.email) })).toBe(
+    'en_route',
+  );
 });

@@ -16,7 +16,8 @@ export async function ownerRoutes(app, { services: { trips } }) {
         response: { 200: tripResponse },
       },
     },
-    ({ business, params, body }) => trips.startTrip(business, params.id, body),
+    ({ business, session, params, body }) =>
+      trips.startTrip(business, params.id, { sessionId: session.id, ...body }),
   );
 
   app.post(

@@ -126,6 +126,7 @@ export function createTripsService(context) {
     startedThisMonth: starting.startedThisMonth,
     endForJob: endings.endForJob,
     endForBusiness: endings.endForBusiness,
+    endForSignOut: endings.endForSignOut,
     retarget,
 
     async markUndelivered(id) {

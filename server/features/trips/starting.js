@@ -29,7 +29,7 @@ export function createStarting({ db, clock, links, services }, { live, endings, 
   }
 
   /** The job that was started, or null for a repeat. A refusal rolls the count back. */
-  async function create(trx, afterCommit, business, id, { jobId, endOther }) {
+  async function create(trx, afterCommit, business, id, { jobId, endOther, sessionId }) {
     orNotFound(await lockBusiness(trx, business.id));
     const repeated = await findTrip(trx, id);
     if (repeated && repeated.businessId !== business.id) throw notFound();
@@ -56,6 +56,7 @@ export function createStarting({ db, clock, links, services }, { live, endings, 
       id,
       businessId: business.id,
       jobId,
+      sessionId,
       token: randomToken(),
       startedAt: now,
       delivery: 'manual',
