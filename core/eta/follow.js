@@ -16,6 +16,12 @@ const NO_MOVE = { east: 0, north: 0 };
 const etaOf = ({ pace, spot }) => Math.round(secondsAtPace(pace, spot));
 const answer = (state) => ({ state, etaSeconds: etaOf(state), offRoute: state.offRoute });
 
+const stretch = (from, to, real) => ({
+  real,
+  usual: from.secondsLeft - to.secondsLeft,
+  clear: from.clearSecondsLeft - to.clearSecondsLeft,
+});
+
 /** The state of a van at the start of a route. It is plain JSON, and never changed in place. */
 export function startFollowing(route, now) {
   const path = packPath(route);
@@ -45,25 +51,17 @@ export function follow(state, fix) {
   const seconds = Math.max(0, fix.at - state.spotAt) / 1000;
   const toleranceMetres = OFF_ROUTE_METRES + (fix.accuracyM ?? 0);
   const spot = findSpot(state.path, state.spot, fix, { move, seconds, toleranceMetres });
-  const next = {
-    ...state,
+  // A detour that rejoins the route says nothing about the pace along it.
+  const showsPace = spot && !state.offRoute && state.lastMove;
+  return answer({
+    path: state.path,
+    spot: spot ?? state.spot,
+    spotAt: spot ? fix.at : state.spotAt,
     lastMove: { lat: fix.lat, lng: fix.lng },
     heading: state.lastMove ? bearingOf(move) : state.heading,
     offRoute: !spot,
-  };
-  if (!spot) return answer(next);
-
-  // A detour that rejoins the route says nothing about the pace along it.
-  if (!state.offRoute && state.lastMove) {
-    next.pace = observePace(state.pace, {
-      real: seconds,
-      usual: state.spot.secondsLeft - spot.secondsLeft,
-      clear: state.spot.clearSecondsLeft - spot.clearSecondsLeft,
-    });
-  }
-  next.spot = spot;
-  next.spotAt = fix.at;
-  return answer(next);
+    pace: showsPace ? observePace(state.pace, stretch(state.spot, spot, seconds)) : state.pace,
+  });
 }
 
 /**

@@ -15,30 +15,27 @@ const SLOW = { standardErrors: 5, trustedAhead: 1 };
 const EASING_SECONDS = 45;
 
 const NO_LAP = { real: 0, usual: 0, clear: 0 };
-
-export const UNKNOWN_PACE = {
-  lap: NO_LAP,
+const NO_LAPS = {
   laps: 0,
   sum: 0,
   sumOfSquares: 0,
   realSeconds: 0,
   usualSeconds: 0,
   clearSeconds: 0,
-  eased: 0,
 };
 
-function closeLap(pace) {
-  const { real, usual, clear } = pace.lap;
+/** `lap` is the one under way, and `past` sums those before it, the older counting for less. */
+export const UNKNOWN_PACE = { lap: NO_LAP, past: NO_LAPS, eased: 0 };
+
+function addLap(past, { real, usual, clear }) {
   const sample = Math.max(-WIDEST_PACE, Math.min(WIDEST_PACE, Math.log(real / usual)));
   return {
-    lap: NO_LAP,
-    laps: pace.laps * KEPT_EACH_LAP + 1,
-    sum: pace.sum * KEPT_EACH_LAP + sample,
-    sumOfSquares: pace.sumOfSquares * KEPT_EACH_LAP + sample ** 2,
-    realSeconds: pace.realSeconds * KEPT_EACH_LAP + real,
-    usualSeconds: pace.usualSeconds * KEPT_EACH_LAP + usual,
-    clearSeconds: pace.clearSeconds * KEPT_EACH_LAP + clear,
-    eased: pace.eased,
+    laps: past.laps * KEPT_EACH_LAP + 1,
+    sum: past.sum * KEPT_EACH_LAP + sample,
+    sumOfSquares: past.sumOfSquares * KEPT_EACH_LAP + sample ** 2,
+    realSeconds: past.realSeconds * KEPT_EACH_LAP + real,
+    usualSeconds: past.usualSeconds * KEPT_EACH_LAP + usual,
+    clearSeconds: past.clearSeconds * KEPT_EACH_LAP + clear,
   };
 }
 
@@ -61,19 +58,20 @@ export function observePace(pace, { real, usual, clear }) {
     usual: pace.lap.usual + usual,
     clear: pace.lap.clear + clear,
   };
-  const next = lap.real >= LAP_SECONDS ? closeLap({ ...pace, lap }) : { ...pace, lap };
-  next.eased += (believedPace(next) - next.eased) * (1 - Math.exp(-real / EASING_SECONDS));
-  return next;
+  const isFull = lap.real >= LAP_SECONDS;
+  const past = isFull ? addLap(pace.past, lap) : pace.past;
+  const step = (believedPace(past) - pace.eased) * (1 - Math.exp(-real / EASING_SECONDS));
+  return { lap: isFull ? NO_LAP : lap, past, eased: pace.eased + step };
 }
 
 /** The seconds from a spot to the destination at this pace. */
-export function secondsAtPace(pace, { secondsLeft, clearSecondsLeft }) {
-  const { trustedAhead } = pace.eased > 0 ? SLOW : QUICK;
-  const trusted = Math.min(secondsLeft, trustedAhead * (pace.usualSeconds + pace.lap.usual));
-  const seconds = secondsLeft + trusted * (Math.exp(pace.eased) - 1);
+export function secondsAtPace({ lap, past, eased }, { secondsLeft, clearSecondsLeft }) {
+  const { trustedAhead } = eased > 0 ? SLOW : QUICK;
+  const trusted = Math.min(secondsLeft, trustedAhead * (past.usualSeconds + lap.usual));
+  const seconds = secondsLeft + trusted * (Math.exp(eased) - 1);
   // Green lights in town do not make the motorway faster: only a van that has been seen to beat
   // cruising speed is expected to go on doing so.
-  const beatsCruising = pace.realSeconds < pace.clearSeconds;
-  const floor = clearSecondsLeft * (beatsCruising ? pace.realSeconds / pace.clearSeconds : 1);
+  const beatsCruising = past.realSeconds < past.clearSeconds;
+  const floor = clearSecondsLeft * (beatsCruising ? past.realSeconds / past.clearSeconds : 1);
   return Math.max(seconds, floor);
 }

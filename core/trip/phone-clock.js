@@ -30,8 +30,10 @@ function ageOf(last, fix, sentAt) {
 }
 
 /** A read ping as a fix, whose `at` is when it was taken on the server's clock. */
-export function timeFix(last, { sentAt, ...ping }, now) {
-  const fix = { ...ping, phoneAt: ping.phoneAt ?? now - (last ? lagOf(last) : 0), receivedAt: now };
+export function timeFix(last, ping, now) {
+  const { lat, lng, accuracyM, speedMps, sentAt } = ping;
+  const phoneAt = ping.phoneAt ?? now - (last ? lagOf(last) : 0);
+  const fix = { lat, lng, accuracyM, speedMps, phoneAt, receivedAt: now, at: now };
   const age = ping.phoneAt === null ? 0 : ageOf(last, fix, sentAt);
   fix.at = now - Math.min(Math.max(age, 0), DAY);
   return fix;

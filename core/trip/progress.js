@@ -16,6 +16,7 @@ export function advance(progress, ping, { destination, approximate }, now) {
   if (track === progress.track) return { progress, fixes, refused };
 
   const canArrive = destination && !approximate;
+  const { eta, firstEta } = progress;
   let { dwellMs } = progress;
   let previous = progress.track.fix;
   for (const fix of fixes) {
@@ -23,13 +24,15 @@ export function advance(progress, ping, { destination, approximate }, now) {
     previous = fix;
   }
   const version = Math.max(progress.version + 1, now);
-  return { progress: { ...progress, version, track, dwellMs }, fixes, refused };
+  return { progress: { version, track, dwellMs, eta, firstEta }, fixes, refused };
 }
 
-export const withEta = (progress, eta) => ({
-  ...progress,
+export const withEta = ({ version, track, dwellMs, firstEta }, eta) => ({
+  version,
+  track,
+  dwellMs,
   eta,
-  firstEta: progress.firstEta ?? eta,
+  firstEta: firstEta ?? eta,
 });
 
 /** Once the destination has moved, the ETAs and the arrival timer mean nothing. */

@@ -44,7 +44,15 @@ function accept(track, taken, isConfirmed) {
   const hasMoved = before && metresBetween(before, fix) > MOVED_METRES;
   const cameFrom = hasMoved ? { lat: before.lat, lng: before.lng } : track.cameFrom;
   const coarseSince = isCoarse(fix) ? track.coarseSince : null;
-  return { track: { ...NO_TRACK, fix, isConfirmed, cameFrom, coarseSince }, fixes, refused: null };
+  const next = {
+    fix,
+    isConfirmed,
+    cameFrom,
+    strays: NO_TRACK.strays,
+    backdated: null,
+    coarseSince,
+  };
+  return { track: next, fixes, refused: null };
 }
 
 /** A jump is ignored, until enough fixes agree that the van really is there. */

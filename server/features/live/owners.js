@@ -1,3 +1,4 @@
+import * as z from 'zod';
 import { SECOND } from '#core/calendar-days.js';
 import { ownerMessage } from '#core/schemas/trip.js';
 import { CLOSE, createQuota } from './connections.js';
@@ -7,6 +8,9 @@ const AUTH_TIMEOUT_MS = 10 * SECOND;
 const MAX_STRANGERS_A_CLIENT = 100;
 const MAX_SOCKETS_AN_OWNER = 20;
 const MAX_EARLY_MESSAGES = 200;
+
+// Every ping passes through this.
+const knownMessage = z.compile(ownerMessage, { strict: true });
 
 /** Signs owners' sockets in, and closes them when their session ends. */
 export function createOwners(context) {
@@ -26,7 +30,7 @@ export function createOwners(context) {
       connection.onMessage = (message) => {
         clearTimeout(timer);
         connection.onMessage = next;
-        resolve(ownerMessage.safeParse(message).data ?? {});
+        resolve(knownMessage.safeParse(message).data ?? {});
       };
     });
 
@@ -46,7 +50,7 @@ export function createOwners(context) {
 
     const take = serveOwner(context, connection, business.id);
     connection.onMessage = (message) => {
-      const { data } = ownerMessage.safeParse(message);
+      const { data } = knownMessage.safeParse(message);
       if (data) take(data);
     };
   }

@@ -17,7 +17,7 @@ export function createLiveTrips({ db, clock, adapters: { bus }, log }) {
   const processId = randomUUID();
   const slots = new Map();
 
-  const publish = (id, message) => bus.publish(`trip:${id}`, { ...message, from: processId });
+  const publish = (id, message) => bus.publish(`trip:${id}`, { from: processId, ...message });
 
   function tell(trip) {
     for (const listener of trip.listeners) listener(trip);
