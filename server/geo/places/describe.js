@@ -18,6 +18,8 @@ export function describe({ place, number, postcode, before, after, typed }, { ho
   }
 
   function parts() {
+    // Placed at a namesake street, whose town is not the one that was typed.
+    if (typed && place.kind === KIND.street) return [typed];
     if (typed)
       return [typed, locality(unlessIn(typed, place.town), unlessIn(typed, place.postcode))];
     if (place.kind === KIND.postcode) return [locality(place.town, place.name)];

@@ -192,3 +192,17 @@ describe('placeIds', () => {
     }
   });
 });
+
+test('a town beyond the map is kept as typed, beside the street of the same name', () => {
+  const typed = '12 Tansy Row, Overbeck OB4 7QT';
+  const [asTyped, namesake] = suggest(typed);
+  expect(asTyped).toMatchObject({ text: typed, approximate: true });
+  expect(resolve(asTyped.placeId)).toEqual(asTyped);
+  expect(namesake.text).toBe('12 Tansy Row, Alderwick AW1 2BD');
+  // Without a postcode it may be only a hamlet that the map does not name.
+  expect(suggest('12 Tansy Row, Overbeck').map(({ text }) => text)).toEqual([
+    namesake.text,
+    '12 Tansy Row, Overbeck',
+    '12A Tansy Row, Alderwick AW1 2BD',
+  ]);
+});

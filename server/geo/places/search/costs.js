@@ -29,6 +29,7 @@ export const COST = {
   otherPostcode: 0.05,
 
   // The place
+  otherTown: 0.5,
   elsewhere: 4,
   unknownStreet: 4,
 };

@@ -44,6 +44,19 @@ const choicesInArea = ({ places, typed }, { flat }, near) =>
     .sort(byCost)
     .slice(0, MOST_NAMESAKES);
 
+/**
+ * The address as typed, where the best choice would replace a town that the map lacks with its own.
+ * With a postcode too, the typed town is no slip, so it comes first.
+ */
+function choicesElsewhere(best, fits, { text, flat }) {
+  const match = fits.find(({ place }) => place === best.place)?.match;
+  if (!match || match.namesArea || match.after.length === 0 || best.after) return [];
+  const has = (pattern) => match.after.some(({ word }) => pattern.test(word));
+  if (!has(/^\p{L}{3}/u)) return [];
+  const cost = best.cost + (has(/\d/) ? -COST.otherTown : COST.otherTown);
+  return [{ place: best.place, typed: text, before: flat, cost }];
+}
+
 /** Gives `search(typed, near)`, which lists choices, best first. */
 export function createSearch(db, houses) {
   const findFits = openFits(db, houses);
@@ -68,7 +81,7 @@ export function createSearch(db, houses) {
     const close = choices.filter(
       (each) => each.cost <= best.cost + COST_SPREAD && !isMisread(each),
     );
-    const inArea = area ? choicesInArea(area, query, near) : [];
-    return [...close.slice(0, MOST_CHOICES - inArea.length), ...inArea].sort(byCost);
+    const asTyped = area ? choicesInArea(area, query, near) : choicesElsewhere(best, fits, query);
+    return [...close.slice(0, MOST_CHOICES - asTyped.length), ...asTyped].sort(byCost);
   };
 }
