@@ -1,3 +1,5 @@
+import { dateFormat } from './intl-cache.js';
+
 /** Each language under its own name, so that a reader can find theirs in any other. */
 export const LANGUAGES = {
   en: 'English',
@@ -29,4 +31,9 @@ export const firstKnownLanguage = (tags) =>
   tags.map((tag) => tag.toLowerCase().split('-')[0]).find((code) => LANGUAGE_CODES.includes(code));
 
 /** The country decides conventions that the language leaves open, such as 14:00 or 2:00 PM. */
-export const localeOf = (language, country) => (country ? `${language}-${country}` : language);
+export function localeOf(language, country) {
+  const locale = country ? `${language}-${country}` : language;
+  if (language !== 'en' || !country) return locale;
+  // English would otherwise be American in every country that has no English of its own.
+  return dateFormat(locale, {}).resolvedOptions().locale === 'en' ? 'en-GB' : locale;
+}

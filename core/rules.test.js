@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { addDays, dayIn, minuteOfDay, monthIn, toMinutes, toTime } from './calendar-days.js';
 import { brandPalette, contrast, darkerSuggestion } from './colors.js';
-import { formatDay, formatWindow } from './format.js';
+import { formatDay, formatTime, formatWindow } from './format.js';
+import { localeOf } from './languages.js';
 import { isLoopbackLink } from './loopback.js';
 import { readPhone } from './phone.js';
 import { currentPlan } from './plans.js';
@@ -137,4 +138,14 @@ test('Pro lapses at its expiry', () => {
     currentPlan(business, 1000),
     currentPlan({ ...business, planExpiresAt: null }, 5000),
   ]).toEqual(['pro', 'free', 'pro']);
+});
+
+test('English follows the country, and is not American where the country has none of its own', () => {
+  const timeIn = (country) => formatTime('14:30', localeOf('en', country));
+  expect(['US', 'GB', 'LI', 'BR'].map(timeIn)).toEqual([
+    expect.stringMatching(/^2:30\sPM$/),
+    '14:30',
+    '14:30',
+    '14:30',
+  ]);
 });
