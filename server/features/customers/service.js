@@ -4,7 +4,7 @@ import { createBackground } from '../../background.js';
 import { scrubDeleted } from '../../db/scrub.js';
 import { orNotFound } from '../../errors.js';
 import { translator } from '../../i18n.js';
-import { listCustomerJobs } from '../jobs/store.js';
+import { findUsualJob, listCustomerJobs } from '../jobs/store.js';
 import * as store from './store.js';
 
 const ERASURE_REQUESTS = { name: 'erasure requests by client', limit: 5, windowMs: HOUR };
@@ -12,10 +12,10 @@ const ERASURE_REQUESTS = { name: 'erasure requests by client', limit: 5, windowM
 export function createCustomersService({ db, clock, adapters, log, services }) {
   const background = createBackground(log);
 
-  async function withLastJob(customer) {
-    const [lastJob = null] = await listCustomerJobs(db, customer.businessId, customer.id, 1);
-    return { ...customer, lastJob };
-  }
+  const withLastJob = async (customer) => ({
+    ...customer,
+    lastJob: await findUsualJob(db, customer),
+  });
 
   /** Removes a customer with their jobs, photos, trips and WhatsApp history. */
   async function erase(business, id) {

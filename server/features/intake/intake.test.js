@@ -158,3 +158,12 @@ test('the request is kept through a mail outage, and the email follows', async (
   await expect.poll(() => requestEmails(owner)).toHaveLength(1);
   send.mockRestore();
 });
+
+test("a request under a customer's number does not change the address offered for them", async () => {
+  const owner = await server.newOwner();
+  const { customer, addressText } = await owner.addJob();
+  for (const name of ['Someone Else', customer.name])
+    ok(await book(server, owner.business, { name, phone: customer.phone }));
+  const [found] = ok(await owner.get(`/customers?q=${customer.name}`)).customers;
+  expect(found.lastJob.addressText).toBe(addressText);
+});

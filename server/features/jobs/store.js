@@ -77,8 +77,23 @@ export const listUnfinished = (db, businessId, today) =>
       .limit(LIST_LIMIT),
   );
 
-export const listCustomerJobs = (db, businessId, customerId, limit = SEARCH_LIMIT) =>
-  load(db, newestFirst(jobsOf(db, businessId).where('customerId', '=', customerId), limit));
+export const listCustomerJobs = (db, businessId, customerId) =>
+  load(db, newestFirst(jobsOf(db, businessId).where('customerId', '=', customerId), SEARCH_LIMIT));
+
+/** Anyone can send a request under a customer's number, so a job that the owner took on comes first. */
+export const findUsualJob = async (db, { businessId, id, name }) =>
+  (
+    await load(
+      db,
+      newestFirst(
+        jobsOf(db, businessId)
+          .where('customerId', '=', id)
+          .orderBy((eb) => eb('customerName', '!=', name))
+          .orderBy((eb) => eb('scheduledDate', 'is', null)),
+        1,
+      ),
+    )
+  )[0] ?? null;
 
 export const searchJobs = (db, businessId, typed) =>
   load(db, newestFirst(jobsOf(db, businessId).where(matchesSearch(typed)), SEARCH_LIMIT));
