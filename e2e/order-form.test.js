@@ -57,6 +57,11 @@ test('it can be filled in by keyboard alone', async () => {
       whatsappOptIn: false,
     },
   ]);
+  expect(await page.locator('#recap li').allTextContents()).toEqual([
+    expect.stringMatching(/^20-22 Tansy Row/),
+    '020 7946 0123',
+    'Wed 10 Mar',
+  ]);
 });
 
 test('a draft survives a reload, with its address and photos', async () => {

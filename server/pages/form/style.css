@@ -111,8 +111,8 @@ summary {
   font-weight: 400;
 }
 .days :checked + span {
-  border-color: var(--primaryInk);
-  background: var(--primaryInk);
+  border-color: var(--accentInk);
+  background: var(--accentInk);
   color: #fff;
 }
 .days :focus-visible + span,
@@ -132,7 +132,7 @@ summary {
   flex: none;
   width: 24px;
   height: 24px;
-  accent-color: var(--primaryInk);
+  accent-color: var(--accentInk);
 }
 
 .photos {
@@ -196,5 +196,23 @@ summary {
 progress {
   width: 100%;
   margin-bottom: 8px;
-  accent-color: var(--primaryInk);
+  accent-color: var(--accentInk);
+}
+
+#recap {
+  width: 100%;
+  padding: 16px;
+  border-radius: 16px;
+  background: var(--ground);
+  list-style: none;
+}
+#recap:empty {
+  display: none;
+}
+#call {
+  margin-top: 16px;
+  text-align: center;
+}
+#thanks {
+  padding-bottom: 0;
 }

@@ -6,6 +6,7 @@
   --divider: #e5e7eb;
   --ground: #f3f4f6;
   --danger: #b91c1c;
+  --logo: 56px;
   color-scheme: light;
 }
 * {
@@ -67,8 +68,11 @@ a {
 }
 .logo {
   flex: none;
-  width: 56px;
-  height: 56px;
+  /* Most logos are wider than they are high. */
+  width: auto;
+  min-width: var(--logo);
+  max-width: min(140px, 36vw);
+  height: var(--logo);
   border: 1px solid var(--divider);
   border-radius: 16px;
   background: #fff;

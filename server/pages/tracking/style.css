@@ -4,6 +4,7 @@
 
 :root {
   --corner: 40px;
+  --logo: 44px;
 }
 
 .page,
@@ -31,8 +32,6 @@ main {
 }
 
 .brand .logo {
-  width: 44px;
-  height: 44px;
   border-radius: 12px;
 }
 

@@ -5,6 +5,7 @@ import { enhanceAddress } from './address.js';
 import { createDraft } from './draft.js';
 import { findErrors, setError, showErrors } from './errors.js';
 import { enhancePhotos } from './photos.js';
+import { showRecap } from './recap.js';
 import { send } from './send.js';
 
 /** `crypto.randomUUID` is missing on plain HTTP, as on a local network. */
@@ -49,6 +50,7 @@ function enhance(form, page) {
 
   function showThanks() {
     draft.clear();
+    showRecap(form);
     form.remove();
     thanks.hidden = false;
     scrollTo(0, 0);
