@@ -6,9 +6,14 @@ const LOOKS_LIKE_PHONE = /^[+(\d][\d\s().-]{4,}$/;
 
 const digitsOf = (text) => text.replace(/\D/g, '');
 
-/** The `searchText` column of a row with this phone and these texts. */
-export const searchTextOf = (phone, ...texts) =>
-  foldForSearch([phone, ...texts].filter(Boolean).join(' '));
+/** The `searchText` column of a row with this phone and these texts. Müller is also Mueller. */
+export function searchTextOf(phone, ...texts) {
+  const words = [phone, ...texts].join(' ').split(/\s+/).filter(Boolean);
+  const spelledOut = words
+    .filter((word) => /[äöü]/i.test(word))
+    .map((word) => word.replace(/[äöü]/gi, '$&e'));
+  return foldForSearch([...words, ...spelledOut].join(' '));
+}
 
 /** A condition: `searchText` holds every word typed. */
 export function matchesSearch(typed) {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { pageAfter } from '../../db/pages.js';
 import { matchesSearch, searchTextOf } from '../../db/search.js';
+import { usualFirst } from '../jobs/store.js';
 
 const SEARCH_LIMIT = 10;
 
@@ -53,7 +54,17 @@ export const findCustomerByPhone = (db, businessId, phones) =>
   customersOf(db, businessId).selectAll().where('phone', 'in', phones).executeTakeFirst();
 
 export const listCustomersAfter = (db, businessId, last) =>
-  pageAfter(customersOf(db, businessId), last);
+  pageAfter(
+    customersOf(db, businessId).select((eb) =>
+      usualFirst(
+        eb.selectFrom('jobs').whereRef('jobs.customerId', '=', 'customers.id'),
+        eb.ref('customers.name'),
+      )
+        .select('addressText')
+        .as('addressText'),
+    ),
+    last,
+  );
 
 export const listErasureRequests = (db, businessId) =>
   customersOf(db, businessId)

@@ -25,7 +25,7 @@ test("users' text comes out whole, and never as a formula", async () => {
     },
   ]);
   expect(await rowsOf(owner, 'customers')).toMatchObject([
-    { name: `'=HYPERLINK("x")`, createdOn: '2027-03-10' },
+    { name: `'=HYPERLINK("x")`, addressText: job.addressText, createdOn: '2027-03-10' },
   ]);
 });
 

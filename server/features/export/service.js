@@ -15,7 +15,7 @@ export const createExportService = ({ db }) => ({
   customers: (business) =>
     toCsv(
       allPages((last) => listCustomersAfter(db, business.id, last)),
-      { ...copied('name', 'phone'), ...shared(business), ...copied('id') },
+      { ...copied('name', 'phone', 'addressText'), ...shared(business), ...copied('id') },
     ),
 
   jobs: (business) =>

@@ -112,11 +112,12 @@ test('search ignores case, accents and phone spelling, and finds cancelled jobs'
   const owner = await server.newOwner();
   const job = await owner.addJob({
     customer: { name: 'Zoë Müller', phone: '+442079460123' },
+    unit: 'Top 4',
     request: 'Boiler 100% dead',
   });
   await owner.addJob();
   ok(await act(owner, job, 'cancel'));
-  for (const q of ['zoe MULLER', 'boiler zoë', '020 7946 0123', '%'])
+  for (const q of ['zoe MULLER', 'mueller', 'top 4', 'boiler zoë', '020 7946 0123', '%'])
     expect(await listed(owner, { q }), q).toEqual([job.id]);
   expect(ok(await owner.get('/customers?q=mull')).customers).toMatchObject([
     { name: 'Zoë Müller', lastJob: { addressText: job.addressText } },

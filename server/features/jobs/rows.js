@@ -47,7 +47,14 @@ export const toRow = ({ customer, photos, ...job }) => ({
   approximate: Number(job.approximate),
   preferredDays: JSON.stringify(job.preferredDays),
   history: JSON.stringify(job.history),
-  searchText: searchTextOf(customer.phone, customer.name, job.addressText, job.request, job.notes),
+  searchText: searchTextOf(
+    customer.phone,
+    customer.name,
+    job.unit,
+    job.addressText,
+    job.request,
+    job.notes,
+  ),
   createdAt: Date.parse(job.createdAt),
   updatedAt: Date.parse(job.updatedAt),
 });

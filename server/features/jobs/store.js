@@ -81,19 +81,17 @@ export const listCustomerJobs = (db, businessId, customerId) =>
   load(db, newestFirst(jobsOf(db, businessId).where('customerId', '=', customerId), SEARCH_LIMIT));
 
 /** Anyone can send a request under a customer's number, so a job that the owner took on comes first. */
+export const usualFirst = (customerJobs, name) =>
+  newestFirst(
+    customerJobs
+      .orderBy((eb) => eb('customerName', '!=', name))
+      .orderBy((eb) => eb('scheduledDate', 'is', null)),
+    1,
+  );
+
 export const findUsualJob = async (db, { businessId, id, name }) =>
-  (
-    await load(
-      db,
-      newestFirst(
-        jobsOf(db, businessId)
-          .where('customerId', '=', id)
-          .orderBy((eb) => eb('customerName', '!=', name))
-          .orderBy((eb) => eb('scheduledDate', 'is', null)),
-        1,
-      ),
-    )
-  )[0] ?? null;
+  (await load(db, usualFirst(jobsOf(db, businessId).where('customerId', '=', id), name)))[0] ??
+  null;
 
 export const searchJobs = (db, businessId, typed) =>
   load(db, newestFirst(jobsOf(db, businessId).where(matchesSearch(typed)), SEARCH_LIMIT));
