@@ -47,6 +47,7 @@ describe('as people type', () => {
     12 Tansy Row, Alderwick ZZ9 9ZZ => 12 Tansy Row
     １２ Tansy Row => 12 Tansy Row
     १२ Tansy Row => 12 Tansy Row
+    GB-1234 Alderwick, 12 Tansy Row => 12 Tansy Row
     12-a Tansy Row => 12A Tansy Row
     Tansy Row 12 a => 12A Tansy Row
     20 – 22 Tansy Row => 20-22 Tansy Row

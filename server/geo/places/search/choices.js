@@ -5,6 +5,7 @@ import { keyOf } from '../words.js';
 import { COST } from './costs.js';
 
 const MOST_ALIKE = 3;
+const COUNTRY_AND_POSTCODE = /^[a-z]{1,3}-\d{4}/i;
 
 const textOf = ({ text }, tokens) =>
   tokens.length > 0 ? text.slice(tokens[0].start, tokens.at(-1).end) : '';
@@ -16,9 +17,10 @@ export function choicesAt({ place, match, number }, query, houses) {
   const postcodes = JSON.parse(place.postcodes);
   const typedKey = query.tokens.map(({ word }) => word).join('');
   const typedPostcode = match.namesArea && postcodes.find((code) => typedKey.includes(keyOf(code)));
-  // Words before the street are a house name, unless they are a postcode.
+  // Words before the street are a house name, unless they are a postcode or its country.
   const isPostcodeFirst = match.before.length === 1 && /^\d{4,}$/.test(match.before[0].word);
-  const lead = isPostcodeFirst ? '' : textOf(query, match.before);
+  const isCountryFirst = match.before.length === 1 && COUNTRY_AND_POSTCODE.test(query.text);
+  const lead = isPostcodeFirst || isCountryFirst ? '' : textOf(query, match.before);
   const tail = textOf(query, isPostcodeFirst ? match.before : match.after);
   const withPostcode = (postcode) => ({
     postcode,
