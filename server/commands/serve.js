@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import closeWithGrace from 'close-with-grace';
+import { commandLine } from '../command-line.js';
 import { isOwnerAppBuilt } from '../http/owner-app.js';
 import { startServer } from '../main.js';
 
@@ -11,7 +12,7 @@ function describe({ app, url }, config) {
     `  Data       ${config.dataDir}`,
     `  Email      ${config.smtpUrl ? 'sent by SMTP' : `not sent: sign-in codes are in ${join(config.dataDir, 'outbox')}`}`,
     region.isDemo
-      ? '  Map        a made-up demo town. Load a real one: service-technician-tracker region FILE.osm.pbf'
+      ? `  Map        a made-up demo town. Load a real one: ${commandLine('region FILE.osm.pbf')}`
       : `  Map        ${region.name}, © OpenStreetMap contributors`,
   ].join('\n');
 }

@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import { commandLine } from '../command-line.js';
 import { openMap } from './map/tiles.js';
 import { openPlaces } from './places/index.js';
 import { readManifest, REGION_FORMAT } from './region/build.js';
@@ -7,7 +8,7 @@ import { RegionError } from './region/region-error.js';
 import { currentName, hold, regionDir } from './region/shelf.js';
 import { openRouter } from './routing/router.js';
 
-const LOAD_AGAIN = 'Load it again with: service-technician-tracker region FILE_OR_URL';
+const LOAD_AGAIN = `Load it again with: ${commandLine('region FILE_OR_URL')}`;
 
 async function findRegion(dataDir, options) {
   const current = await currentName(dataDir);
