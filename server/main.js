@@ -6,6 +6,7 @@ import { buildApp } from './app.js';
 import { openDatabase } from './db/open.js';
 import { OperatorError } from './errors.js';
 import { openGeo } from './geo/index.js';
+import { tuneHeap } from './heap.js';
 import { KEYS_FILE, loadKeys } from './keys.js';
 import { createLog } from './log.js';
 
@@ -19,6 +20,7 @@ async function warnIfKeysAreLost({ dataDir }, db, log) {
 
 /** Opens the installation in `config.dataDir` and listens. `close` finishes requests, then lets go. */
 export async function startServer(config, { log = createLog(), onProgress } = {}) {
+  tuneHeap();
   await mkdir(config.dataDir, { recursive: true, mode: 0o700 });
   const db = await openDatabase(config);
   await warnIfKeysAreLost(config, db, log);

@@ -1,17 +1,28 @@
 import * as z from 'zod';
 import { clientOf } from '../../http/client.js';
 
+// The request that opens a socket takes 3 KB, and both its response and the plugin's error listener
+// would keep it for as long as the socket is open. These two let it go.
+async function detachResponse(request, reply) {
+  reply.raw.detachSocket(request.socket);
+}
+const withOwnListener = (socket) =>
+  socket.removeAllListeners('error').on('error', socket.terminate);
+
 export async function publicRoutes(app, { services: { live } }) {
+  const asSocket = { websocket: true, preHandler: detachResponse };
+
   app.addHook('preClose', async () => live.dropAllSoon());
 
   // Browsers cannot send a bearer header with a socket, so its first message signs it in.
-  app.get('/ws', { websocket: true }, (socket, request) =>
-    live.acceptOwner(socket, request.socket, clientOf(request)),
+  app.get('/ws', asSocket, (socket, request) =>
+    live.acceptOwner(withOwnListener(socket), request.socket, clientOf(request)),
   );
 
   app.get(
     '/t/:token/ws',
-    { websocket: true, schema: { params: z.object({ token: z.string() }) } },
-    (socket, request) => live.acceptViewer(socket, request.socket, request.params.token),
+    { ...asSocket, schema: { params: z.object({ token: z.string() }) } },
+    (socket, request) =>
+      live.acceptViewer(withOwnListener(socket), request.socket, request.params.token),
   );
 }

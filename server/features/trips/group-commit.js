@@ -4,6 +4,8 @@ import { saveBatch } from './position-store.js';
 /** Viewers do not wait for the disk, so a socket's pings can gather. An HTTP request is held open, so it cannot. */
 const GATHER_MS = SECOND;
 const URGENT_GATHER_MS = 5;
+/** Once several trips share a commit, waiting longer saves most of the syncs. */
+const BUSY_GATHER_MS = 200;
 const RETRY_MS = SECOND;
 /** While the database is down, each trip keeps only this many unsaved fixes. */
 const MAX_WAITING_FIXES = 30;
@@ -20,6 +22,7 @@ export function createGroupCommit({ db, log }) {
   let batch = newBatch();
   let writing = null;
   let timer;
+  let urgentGatherMs = URGENT_GATHER_MS;
   let isClosed = false;
 
   function add(tripId, progress, fixes) {
@@ -63,6 +66,7 @@ export function createGroupCommit({ db, log }) {
   function flush() {
     const taken = batch;
     batch = newBatch();
+    urgentGatherMs = taken.trips.size > 1 ? BUSY_GATHER_MS : URGENT_GATHER_MS;
     writing = write(taken).then(() => {
       writing = null;
       arm();
@@ -73,7 +77,7 @@ export function createGroupCommit({ db, log }) {
   /** Resolves once this progress, and every fix of the trip before it, is on disk. */
   function save(trip, fixes = [], { isUrgent } = {}) {
     add(trip.id, trip.progress, fixes);
-    flushWithin(isUrgent ? URGENT_GATHER_MS : GATHER_MS);
+    flushWithin(isUrgent ? urgentGatherMs : GATHER_MS);
     return batch.stored;
   }
 

@@ -62,11 +62,12 @@ export function createLiveTrips({ db, clock, adapters: { bus }, log }) {
     // On PostgreSQL an earlier read can answer later.
     if (turn < slot.newestRead) return slot.trip;
     slot.newestRead = turn;
+    // Fields added after a spread would give each trip a hidden class of its own, and slow every ping.
     slot.trip ??= {
-      ...stored,
-      progress: slot.heard ?? stored.progress,
       listeners: new Set(),
       navigation: null,
+      ...stored,
+      progress: slot.heard ?? stored.progress,
     };
     merge(slot.trip, stored);
     return slot.trip;

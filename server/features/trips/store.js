@@ -1,10 +1,10 @@
 import { NO_PROGRESS } from '#core/trip/progress.js';
 
 const toTrip = ({ lat, lng, approximate, progress, ...row }) => ({
-  ...row,
   destination: lat === null ? null : { lat, lng },
   approximate: Boolean(approximate),
   progress: progress ? JSON.parse(progress) : NO_PROGRESS,
+  ...row,
 });
 
 // The destination is always the job's pin, so the two cannot disagree.

@@ -18,11 +18,12 @@ function journeyOf({
     eta,
   },
 }) {
+  const lastFixAt = toInstant(fix?.at);
   return {
     destination,
-    position: fix && { lat: fix.lat, lng: fix.lng, lastFixAt: toInstant(fix.at) },
+    position: fix && { lat: fix.lat, lng: fix.lng, lastFixAt },
     etaSeconds: eta?.seconds ?? null,
-    etaUpdatedAt: toInstant(eta?.at),
+    etaUpdatedAt: eta?.at === fix?.at ? lastFixAt : toInstant(eta?.at),
     isEstimate: approximate || Boolean(eta && (eta.isKept || isCoarse(fix))),
   };
 }
@@ -35,13 +36,20 @@ function statusOf(ending) {
 /** All that the link shows, in the HTML, the JSON and the socket. Once the trip is over it has no coordinate. */
 export function publicView(trip, now) {
   const ending = endingOf(trip, now);
+  const { destination, position, etaSeconds, etaUpdatedAt, isEstimate } = ending
+    ? OVER
+    : journeyOf(trip);
   return {
     status: statusOf(ending),
     endReason: ending?.endReason ?? null,
     reminderMinutes: trip.reminderMinutes,
     reminderSent: trip.reminderSentAt !== null,
     serverTime: toInstant(now),
-    ...(ending ? OVER : journeyOf(trip)),
+    destination,
+    position,
+    etaSeconds,
+    etaUpdatedAt,
+    isEstimate,
   };
 }
 
