@@ -8,6 +8,7 @@ import {
   bookDay,
   doubleText,
   dragAbove,
+  lift,
   namesShown,
   openToday,
   rowOf,
@@ -78,7 +79,7 @@ test('a whole day: a drag, a trip, a late message, and offline edits that each a
   await see('0 of 6 done');
   await see(/\d+ min drive/, rowOf(page, 'Omar'));
 
-  await dragAbove(page, 'Priya', 'Omar');
+  await dragAbove(page, 'Priya Nair', 'Omar');
   const dragged = ['Dana', 'Priya', 'Omar', 'Tom', 'Grace', 'Luis'];
   await expect.poll(namesOnServer).toEqual(dragged);
   await expect.poll(() => namesShown(page)).toEqual(dragged);
@@ -140,6 +141,27 @@ test('a whole day: a drag, a trip, a late message, and offline edits that each a
     .where('id', 'in', signal.keys)
     .execute();
   expect(applied).toHaveLength(3);
+});
+
+test('a row held at the edge scrolls a long day, and lands where it is dropped', async () => {
+  const jobs = await bookDay(owner, 14, 30);
+  page = await openToday(browser, server, { owner });
+  await rowOf(page, 'Omar Haddad 14').waitFor();
+  const finger = await lift(page, 'Dana Whitlock');
+  const { y: bottom } = await page.getByRole('tablist').boundingBox();
+  await finger.moveTo(bottom - 5);
+  const last = rowOf(page, 'Omar Haddad 14');
+  await expect
+    .poll(async () => (await last.boundingBox()).y, { timeout: 20_000 })
+    .toBeLessThan(400);
+  await finger.release();
+
+  const ids = jobs.map(({ id }) => id);
+  await expect
+    .poll(async () => (await dayOnServer()).map(({ id }) => id))
+    .toEqual([...ids.slice(1), ids[0]]);
+  await page.getByTestId('lifted-row').waitFor({ state: 'detached' });
+  expect(page.url()).not.toContain('/jobs/');
 });
 
 test('a server that never answers leaves stored jobs on screen, through midnight too', async () => {

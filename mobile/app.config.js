@@ -29,7 +29,7 @@ module.exports = {
     permissions: ['RECEIVE_BOOT_COMPLETED', 'POST_NOTIFICATIONS'],
   },
   web: { output: 'single', favicon: './src/assets/icon.png', themeColor: NIGHT },
-  experiments: { baseUrl: '/app' },
+  experiments: { baseUrl: '/app', reactCompiler: true },
   plugins: [
     [
       'expo-location',

@@ -26,7 +26,7 @@ function projectFor(platform) {
         'babel-jest',
         {
           configFile: require.resolve('./babel.config.js'),
-          caller: { name: 'metro', bundler: 'jest', platform },
+          caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true },
         },
       ],
     },

@@ -3,6 +3,8 @@ import { openOwnerApp } from './owner-app.js';
 
 export const MORNING = '2027-03-09T08:30:00Z';
 
+const DRAG_STEPS = 12;
+
 const VISITS = [
   ['Dana Whitlock', 'Kitchen tap drips, and the cupboard under it is damp'],
   ['Omar Haddad', 'No hot water since Sunday'],
@@ -70,24 +72,33 @@ export const namesShown = (page) =>
     VISITS.map(([name]) => name.split(' ')[0]),
   );
 
-/** Presses a job's name until its row lifts, then drags it by touch to just above another. */
-export async function dragAbove(page, name, otherName) {
-  await rowOf(page, name).evaluate((row) => row.scrollIntoView({ block: 'center' }));
-  const from = await rowOf(page, name).getByText(name).boundingBox();
-  const to = await rowOf(page, otherName).getByText(otherName).boundingBox();
-  const { width } = await rowOf(page, name).boundingBox();
+/** Presses a job's name until its row lifts, and returns the finger that holds it. */
+export async function lift(page, name) {
+  const label = page.getByTestId('job-row').getByText(name, { exact: true });
+  await label.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  const from = await label.boundingBox();
   const input = await page.context().newCDPSession(page);
   const touch = (type, y) =>
     input.send('Input.dispatchTouchEvent', { type, touchPoints: y ? [{ x: from.x + 20, y }] : [] });
 
   await touch('touchStart', from.y);
-  const lifted = await rowOf(page, name).elementHandle();
-  await page.waitForFunction(
-    ([row, resting]) => row.getBoundingClientRect().width > resting + 2,
-    [lifted, width],
-  );
-  for (let y = from.y; y > to.y - 20; y -= 15) await touch('touchMove', y);
-  await touch('touchEnd');
+  await page.getByTestId('lifted-row').waitFor();
+  return {
+    async moveTo(y) {
+      for (let step = 1; step <= DRAG_STEPS; step += 1) {
+        await touch('touchMove', from.y + ((y - from.y) * step) / DRAG_STEPS);
+      }
+    },
+    release: () => touch('touchEnd'),
+  };
+}
+
+/** Drags a job by touch to just above another. */
+export async function dragAbove(page, name, otherName) {
+  const finger = await lift(page, name);
+  const to = await rowOf(page, otherName).getByText(otherName).boundingBox();
+  await finger.moveTo(to.y - 20);
+  await finger.release();
 }
 
 /** Doubles the size of text alone, as a phone's largest text setting does. */

@@ -31,7 +31,11 @@ jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 
-jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
+jest.mock('@notifee/react-native', () => {
+  const notifee = require('@notifee/react-native/jest-mock');
+  notifee.default.getInitialNotification.mockResolvedValue(null);
+  return notifee;
+});
 
 jest.mock('react-native-safe-area-context', () => ({
   __esModule: true,

@@ -12,7 +12,7 @@ async function openJob(fields) {
   const owner = await newOwner();
   const job = await owner.addJob(fields);
   await renderApp(owner, 'JobDetail', { jobId: job.id });
-  await screen.findByText('History');
+  await screen.findByText('HISTORY');
   return { owner, job };
 }
 

@@ -12,14 +12,13 @@ import LoadingState from '@/components/ui/LoadingState';
 import Screen from '@/components/ui/Screen';
 import { useActiveTrip } from '@/hooks/useActiveTrip';
 import { useJob } from '@/hooks/useJobs';
-import { useRoute } from '@/hooks/useRoute';
 import { useTripActions } from '@/hooks/useTripActions';
+import { openRoute } from '@/services/trip/route';
 import { useTripActivity } from '@/stores/trip';
 
 function TripUnderWay({ trip, job }) {
   const { t } = useTranslation();
   const actions = useTripActions(trip, job);
-  const openRoute = useRoute();
   const [sheetHeight, setSheetHeight] = useState(0);
 
   const footer = (

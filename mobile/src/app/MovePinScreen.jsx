@@ -9,7 +9,7 @@ import IconButton from '@/components/ui/IconButton';
 import Screen from '@/components/ui/Screen';
 import Sheet from '@/components/ui/Sheet';
 import Text from '@/components/ui/Text';
-import { useJobWrites } from '@/hooks/useJobWrites';
+import { editJob } from '@/services/jobs/job-writes';
 
 /** Places the pin by search, which also serves those who cannot tap a map. */
 function NearbyAddressSheet({ text, onPick, onClose }) {
@@ -31,7 +31,6 @@ function NearbyAddressSheet({ text, onPick, onClose }) {
 
 function PinEditor({ job, onSaved }) {
   const { t } = useTranslation();
-  const { editJob } = useJobWrites();
   const [pin, setPin] = useState(job.lat === null ? null : { lat: job.lat, lng: job.lng });
   const [isSearching, setSearching] = useState(false);
   const [isSaving, setSaving] = useState(false);

@@ -1,11 +1,13 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useState } from 'react';
 import Navigation from '@/components/navigation/Navigation';
 import { useDataSync } from '@/hooks/useDataSync';
 import { useRequestAlerts } from '@/hooks/useRequestAlerts';
-import { useTripSync } from '@/hooks/useTripSync';
-import { navigationRef } from '@/services/navigation';
+import { onAlertPress } from '@/services/alert-display';
+import { navigationRef, openTab } from '@/services/navigation';
 // It wipes its drafts on sign-out, which must not wait for Job Detail to be loaded.
 import '@/services/note-drafts';
+import { startTripSync } from '@/services/trip/sync';
 import TabsNavigator from './tabs/TabsNavigator';
 
 const Stack = createNativeStackNavigator();
@@ -38,15 +40,18 @@ const LINKING = { prefixes: ['techniciantracker://'], config: PATHS };
 
 function BackgroundWork() {
   useDataSync();
-  useTripSync();
+  useEffect(() => startTripSync(), []);
   useRequestAlerts();
   return null;
 }
 
 /** Everything that an owner with a business sees. */
 export default function WorkNavigator() {
+  const [isReady, setReady] = useState(false);
+  useEffect(() => (isReady ? onAlertPress(() => openTab('Inbox')) : undefined), [isReady]);
+
   return (
-    <Navigation ref={navigationRef} linking={LINKING}>
+    <Navigation ref={navigationRef} linking={LINKING} onReady={() => setReady(true)}>
       <BackgroundWork />
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabsNavigator} />

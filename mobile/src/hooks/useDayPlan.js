@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useDeferredValue, useEffect, useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { minuteOfDay } from '@core/calendar-days';
 import { countdown } from '@core/countdown';
 import { bestOrder } from '@core/day-plan/best-order';
@@ -7,6 +7,7 @@ import { forecastDay } from '@core/day-plan/forecast';
 import { driveLookup, driveTimesQuery, placeKeys } from '@/services/drive-times';
 import { queryClient } from '@/services/query-client';
 import { useTrip } from '@/stores/trip';
+import { useAfterPaint } from './useAfterPaint';
 import { useBusiness } from './useBusiness';
 import { useClockReading } from './useClockReading';
 import { useNow } from './useNow';
@@ -37,7 +38,7 @@ function useDriveTimes(homeArea, jobs) {
  * and `findBestOrder()`. It follows a moment after `dayJobs`, so that a tap is answered first.
  */
 export function useDayPlan(dayJobs) {
-  const jobs = useDeferredValue(dayJobs);
+  const jobs = useAfterPaint(dayJobs);
   const { homeArea, timeZone } = useBusiness();
   const times = useDriveTimes(homeArea, jobs);
   const now = useNow();

@@ -1,10 +1,9 @@
 import { startTransition, useEffect, useMemo, useState } from 'react';
-import { shallow } from 'zustand/shallow';
 import { isOpen } from '@core/job-status';
 
 // More finished jobs than this would push the next one's buttons off a small screen.
 const MOST_FINISHED_SHOWN = 2;
-// Dragging needs every row mounted, so a long day is mounted a few rows at a time.
+// Every row stays mounted, so that scrolling renders nothing. A long day mounts a few at a time.
 const FIRST_ROWS = 4;
 const MORE_ROWS = 3;
 const MORE_AFTER_MS = 50;
@@ -17,17 +16,6 @@ const roundLate = (minutes) =>
   minutes > LONGEST_LATE_MINUTES
     ? Infinity
     : Math.ceil(minutes / LATE_STEP_MINUTES) * LATE_STEP_MINUTES;
-
-/** Hands back the earlier object for each row that is unchanged, which the list then skips. */
-function createRowKeeper() {
-  let kept = new Map();
-  return (rows) => {
-    kept = new Map(
-      rows.map((row) => [row.id, shallow(kept.get(row.id), row) ? kept.get(row.id) : row]),
-    );
-    return [...kept.values()];
-  };
-}
 
 const withStatus = (jobs, status) => jobs.find((job) => job.status === status);
 
@@ -50,7 +38,6 @@ function useGrowingLimit(total) {
 /** The rows of Today's list. `foldable` counts the finished jobs that lead it, if they are many. */
 export function useDayRows({ jobs, stops, startingJobId, isUnfolded }) {
   const limit = useGrowingLimit(jobs.length);
-  const [keep] = useState(createRowKeeper);
 
   return useMemo(() => {
     const firstOpen = jobs.findIndex((job) => isOpen(job.status));
@@ -63,7 +50,6 @@ export function useDayRows({ jobs, stops, startingJobId, isUnfolded }) {
       const hasDrive = driveSeconds > 0 && job.status === 'scheduled';
       const driveMinutes = hasDrive ? Math.ceil(driveSeconds / 60) : null;
       return {
-        id: job.id,
         job,
         isNext: job === next,
         isStarting: job.id === startingJobId,
@@ -71,6 +57,6 @@ export function useDayRows({ jobs, stops, startingJobId, isUnfolded }) {
         lateMinutes: roundLate(lateMinutes),
       };
     });
-    return { rows: keep(rows), foldable };
-  }, [jobs, stops, startingJobId, isUnfolded, limit, keep]);
+    return { rows, foldable };
+  }, [jobs, stops, startingJobId, isUnfolded, limit]);
 }

@@ -5,17 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { isolate } from '@core/format';
 import { eraseCustomerOf } from '@/services/customers';
 import { confirm } from '@/services/dialog';
+import { act, deleteJob } from '@/services/jobs/job-writes';
 import { errorMessage } from '@/services/request-errors';
 import { toast } from '@/services/toast';
 import { useAction } from './useAction';
 import { useCustomerMessage } from './useCustomerMessage';
-import { useJobWrites } from './useJobWrites';
 
 /** The steps on Job Detail that cannot be taken back. Each asks first. */
 export function useJobActions(job) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { act, deleteJob } = useJobWrites();
   const { offerMessage } = useCustomerMessage();
 
   const erasing = useAction(eraseCustomerOf, {

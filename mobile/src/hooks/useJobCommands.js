@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { isolate } from '@core/format';
 import { ask, confirm } from '@/services/dialog';
+import { act, reorderDay } from '@/services/jobs/job-writes';
 import { call } from '@/services/outreach';
+import { openRoute } from '@/services/trip/route';
 import { useActiveTrip } from './useActiveTrip';
 import { useCustomerMessage } from './useCustomerMessage';
-import { useJobWrites } from './useJobWrites';
-import { useRoute } from './useRoute';
 import { useStartTrip } from './useStartTrip';
 
 const LATE_MINUTES = [15, 30, 60];
@@ -23,14 +23,12 @@ const nameOf = (job) => isolate(job.customer.name);
 export function useJobCommands({ date, jobs, stops }, onReschedule) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { act, reorderDay } = useJobWrites();
   const { start, startingJobId } = useStartTrip();
-  const openRoute = useRoute();
   const trip = useActiveTrip();
   const { offerMessage } = useCustomerMessage();
 
-  const actIfSure = (action, question) => async (job) =>
-    (await confirm({ ...question, title: question.title(nameOf(job)) })) && act(job, action);
+  const actIfSure = (action, questionFor) => async (job) =>
+    (await confirm(questionFor(nameOf(job)))) && act(job, action);
 
   async function move(job, step) {
     const ids = jobs.map(({ id }) => id);
@@ -92,26 +90,27 @@ export function useJobCommands({ date, jobs, stops }, onReschedule) {
     call: (job) => call(job.customer.phone),
     arrive: (job) => act(job, 'arrive'),
     complete: (job) => act(job, 'complete'),
+    reorder: (ids) => reorderDay(date, ids),
     moveUp: (job) => move(job, -1),
     moveDown: (job) => move(job, 1),
     // None of these three can be taken back, and a gloved thumb slips.
-    arriveWithoutTrip: actIfSure('arrive', {
-      title: (name) => t('today:here.title', { name }),
+    arriveWithoutTrip: actIfSure('arrive', (name) => ({
+      title: t('today:here.title', { name }),
       body: t('today:here.body'),
       confirmLabel: t('status:action.arrive'),
-    }),
-    cancelTrip: actIfSure('cancelTrip', {
-      title: (name) => t('today:cancelTrip', { name }),
+    })),
+    cancelTrip: actIfSure('cancelTrip', (name) => ({
+      title: t('today:cancelTrip', { name }),
       confirmLabel: t('trip:cancel'),
       cancelLabel: t('common:back'),
       destructive: true,
-    }),
-    cancel: actIfSure('cancel', {
-      title: (name) => t('today:cancelJob', { name }),
+    })),
+    cancel: actIfSure('cancel', (name) => ({
+      title: t('today:cancelJob', { name }),
       confirmLabel: t('status:action.cancel'),
       cancelLabel: t('common:back'),
       destructive: true,
-    }),
+    })),
   };
 
   const latest = useRef(commands);

@@ -6,12 +6,12 @@ import { isOpen } from '@core/job-status';
 import { isRescheduled, scheduleIssues } from '@core/job-writes';
 import { formatPhone } from '@core/phone';
 import { jobForm } from '@core/schemas/job';
+import { saveJob, editJob, discardRefused } from '@/services/jobs/job-writes';
 import { formResolver } from '@/utils/forms';
 import { formValues } from '@/utils/job-form-values';
 import { useBusiness } from './useBusiness';
 import { useCustomerMessage } from './useCustomerMessage';
 import { useDiscardGuard } from './useDiscardGuard';
-import { useJobWrites } from './useJobWrites';
 
 const schemaFor = (country, wasBooked) =>
   jobForm(country).superRefine((values, context) =>
@@ -25,7 +25,6 @@ const schemaFor = (country, wasBooked) =>
 export function useJobForm({ start, editedJob, refused }) {
   const navigation = useNavigation();
   const { country } = useBusiness();
-  const { saveJob, editJob, discardRefused } = useJobWrites();
   const { offerMessage } = useCustomerMessage();
   const [jobId] = useState(() => editedJob?.id ?? refused?.jobId ?? randomUUID());
   const wasBooked = Boolean((editedJob ?? refused?.job)?.scheduledDate);

@@ -1,9 +1,8 @@
 import { useEffect } from 'react';
-import { onAlertPress, showAlert } from '@/services/alert-display';
+import { showAlert } from '@/services/alert-display';
 import { i18n } from '@/services/i18n';
 import { onLive } from '@/services/live';
 import { log } from '@/services/log';
-import { openTab } from '@/services/navigation';
 import { push } from '@/services/push';
 import { usePreferences } from '@/stores/preferences';
 import { useSession } from '@/stores/session';
@@ -21,7 +20,6 @@ export function useRequestAlerts() {
     const stops = [
       onLive('request', ({ name }) => push.send(userId, i18n.t('jobs:inbox.alert'), name)),
       push.onReceive((message) => showAlert(message).catch(warn)),
-      onAlertPress(() => openTab('Inbox')),
     ];
     return () => stops.forEach((stop) => stop());
   }, [isWanted, userId]);

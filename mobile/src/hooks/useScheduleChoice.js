@@ -4,8 +4,8 @@ import { isRescheduled, scheduleIssues } from '@core/job-writes';
 import { isDay, isPast, overlappingJobs } from '@core/scheduling';
 import { jobChanges } from '@core/schemas/job';
 import { check, fieldErrors } from '@core/validation';
+import { editJob } from '@/services/jobs/job-writes';
 import { useCustomerMessage } from './useCustomerMessage';
-import { useJobWrites } from './useJobWrites';
 import { useBusinessClock, useFreeWindows, useOfferedDays } from './useScheduling';
 
 const NO_WINDOW = { windowStart: null, windowEnd: null };
@@ -16,7 +16,6 @@ const NO_WINDOW = { windowStart: null, windowEnd: null };
  */
 export function useScheduleChoice(job, startingDay) {
   const { t } = useTranslation();
-  const { editJob } = useJobWrites();
   const { offerMessage } = useCustomerMessage();
   const clock = useBusinessClock();
   const { suggestedDay } = useOfferedDays(job);

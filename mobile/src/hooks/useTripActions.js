@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { confirm } from '@/services/dialog';
+import { act } from '@/services/jobs/job-writes';
 import { sendToCustomer } from '@/services/outreach';
 import { toast } from '@/services/toast';
 import { startTracking } from '@/services/tracking/tracker';
@@ -8,13 +9,11 @@ import { obtainAccess } from '@/services/trip/permission';
 import { stopSharing } from '@/services/trip/server';
 import { useTrip } from '@/stores/trip';
 import { useCustomerMessage } from './useCustomerMessage';
-import { useJobWrites } from './useJobWrites';
 
 /** What Live Trip's buttons do. Each way of ending works with no signal, and leaves the screen. */
 export function useTripActions(trip, job) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { act } = useJobWrites();
   const { messageFor } = useCustomerMessage();
 
   const leave = () => navigation.isFocused() && navigation.goBack();

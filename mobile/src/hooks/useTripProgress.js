@@ -25,10 +25,3 @@ export function useTripProgress() {
   const isCatchingUp = useTripActivity((state) => state.isCatchingUp);
   return useTrip(useShallow((state) => progressOf(state, now, isCatchingUp)));
 }
-
-/** The minutes left, or null. For larger components: it renders them only when the number changes. */
-export function useTripMinutes() {
-  return useTrip(({ trip, readings, clockOffset }) =>
-    trip ? countdown(readings, Date.now() + clockOffset).minutes : null,
-  );
-}

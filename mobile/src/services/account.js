@@ -1,8 +1,8 @@
 import { api } from './api';
 import { i18n } from './i18n';
+import { queueRevocation, sendRevocations } from './revocations';
 import { beginSession, endSession } from './session';
-
-const REVOKE_TIMEOUT_MS = 4000;
+import { readToken } from './token-store';
 
 export const requestCode = (email) =>
   api.post('/auth/request-code', { email, language: i18n.language }, { anonymous: true });
@@ -12,10 +12,11 @@ export async function verifyCode({ email, code }) {
   await beginSession({ token: data.token, userId: data.userId, email });
 }
 
-/** Works with no signal too: the phone forgets the token even if the server cannot be told. */
+/** Works with no signal too. The server ends this phone's trip when it revokes the token. */
 export async function signOutHere() {
-  await api.post('/auth/sign-out', {}, { timeout: REVOKE_TIMEOUT_MS }).catch(() => {});
+  await queueRevocation(await readToken());
   await endSession();
+  await sendRevocations();
 }
 
 export async function signOutEverywhere() {

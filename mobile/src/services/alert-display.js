@@ -12,14 +12,21 @@ const REQUEST = 'request';
 const TRIP = 'trip';
 
 const pressListeners = new Set();
+// A press that opens the app comes before anything listens.
+let isPressWaiting = false;
 
 // Notifee reads a body as HTML on Android, and a customer's name must stay text.
 const asShown = (text) =>
   Platform.OS === 'android' ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;') : text;
 
-async function handleEvent({ type, detail }) {
-  if (type !== EventType.PRESS || detail.notification?.data?.kind !== REQUEST) return;
+function hearPress(notification) {
+  if (notification?.data?.kind !== REQUEST) return;
+  isPressWaiting = pressListeners.size === 0;
   pressListeners.forEach((listener) => listener());
+}
+
+async function handleEvent({ type, detail }) {
+  if (type === EventType.PRESS) hearPress(detail.notification);
 }
 
 // Notifee wants its background handler registered as the bundle loads.
@@ -65,8 +72,17 @@ export async function scheduleTripAlert({ at, ...message }) {
 
 export const cancelTripAlert = () => notifee.cancelNotification(TRIP);
 
-/** Listens for a press on a request's alert. */
+/** Listens for a press on a request's alert, including the one that opened the app. */
 export function onAlertPress(listener) {
   pressListeners.add(listener);
+  if (isPressWaiting) listener();
+  isPressWaiting = false;
+  // iOS sends an event for that press too. Notifee hands it over only once.
+  if (Platform.OS === 'android') {
+    notifee.getInitialNotification().then(
+      (initial) => hearPress(initial?.notification),
+      () => {},
+    );
+  }
   return () => pressListeners.delete(listener);
 }

@@ -6,6 +6,8 @@ export const businessQuery = {
   queryKey: ['business'],
   // Everything else waits for the business, so it stays in the cache however old it is.
   gcTime: Infinity,
+  // A stored "no business yet" would reopen Business Setup just after it was finished.
+  meta: { persist: (business) => business !== null },
   async queryFn() {
     try {
       return (await api.get('/business')).data;

@@ -3,6 +3,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { reportConnection, useConnection } from '@/stores/connection';
 import { api } from './api';
+import { sendRevocations } from './revocations';
 
 const PROBE_EVERY_MS = 4000;
 
@@ -22,11 +23,15 @@ export function watchConnection() {
     reportConnection({ hasNetwork: isConnected !== false });
     probeSilentServer();
   });
-  const stopStore = useConnection.subscribe(({ offline }) => onlineManager.setOnline(!offline));
+  const stopStore = useConnection.subscribe(({ offline }) => {
+    onlineManager.setOnline(!offline);
+    if (!offline) sendRevocations();
+  });
   const appState = AppState.addEventListener('change', (state) =>
     focusManager.setFocused(state === 'active'),
   );
   const timer = setInterval(probeSilentServer, PROBE_EVERY_MS);
+  sendRevocations();
 
   return () => {
     stopNetwork();

@@ -3,7 +3,7 @@ import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { firstKnownLanguage } from '@core/languages';
-import { catalogueFiles } from './catalogue-files';
+import { bundledFiles, fetchFiles } from './catalogue-files';
 
 const FALLBACK = 'en';
 
@@ -13,18 +13,29 @@ export const i18n = createInstance();
 export const deviceLanguage = () =>
   firstKnownLanguage(getLocales().map((locale) => locale.languageTag)) ?? FALLBACK;
 
-export function loadLanguage(language) {
-  for (const file of catalogueFiles.keys()) {
-    const [, fileLanguage, namespace] = file.match(/([^/]+)\/([^/]+)\.json$/);
-    if (fileLanguage === language && !i18n.hasResourceBundle(language, namespace)) {
-      i18n.addResourceBundle(language, namespace, catalogueFiles(file));
-    }
+const partsOf = (file) => file.match(/([^/]+)\/([^/]+)\.json$/).slice(1);
+
+const isMissingFrom = (language) => (file) =>
+  partsOf(file)[0] === language && !i18n.hasResourceBundle(...partsOf(file));
+
+const addCatalogue = (file, catalogue) => i18n.addResourceBundle(...partsOf(file), catalogue);
+
+function addBundled(language) {
+  for (const file of bundledFiles.keys().filter(isMissingFrom(language))) {
+    addCatalogue(file, bundledFiles(file));
+  }
+}
+
+export async function loadLanguage(language) {
+  addBundled(language);
+  for (const [file, catalogue] of await fetchFiles(isMissingFrom(language))) {
+    addCatalogue(file, catalogue);
   }
 }
 
 /** A `t` in another language than the app's, for messages to customers. */
 export function translatorFor(language) {
-  loadLanguage(language);
+  addBundled(language);
   return i18n.getFixedT(language);
 }
 
@@ -38,5 +49,6 @@ i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
   react: { useSuspense: false },
 });
-loadLanguage(FALLBACK);
-loadLanguage(i18n.language);
+addBundled(FALLBACK);
+// The location task may speak before the chosen language has been restored.
+addBundled(i18n.language);

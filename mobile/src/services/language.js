@@ -2,9 +2,10 @@ import { usePreferences } from '@/stores/preferences';
 import { confirm } from './dialog';
 import { applyDirection, needsRestartFor, restartApp } from './direction';
 import { deviceLanguage, i18n, loadLanguage } from './i18n';
+import { toast } from './toast';
 
 async function speak(language) {
-  loadLanguage(language);
+  await loadLanguage(language);
   applyDirection(language);
   await i18n.changeLanguage(language);
 }
@@ -26,7 +27,12 @@ export async function offerRestartIfNeeded() {
 }
 
 export async function chooseLanguage(language) {
+  try {
+    await speak(language);
+  } catch {
+    // The web build downloads a language when it is first chosen.
+    return toast.error(i18n.t('common:unreachable'));
+  }
   await usePreferences.setState({ language });
-  await speak(language);
   await offerRestartIfNeeded();
 }

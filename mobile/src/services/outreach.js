@@ -48,12 +48,12 @@ export function sendText(phone, message = '') {
   return send(message, () => openUrl(`sms:${phone}${body}`));
 }
 
-export function sendWhatsApp(phone, message = '') {
+function sendWhatsApp(phone, message = '') {
   const text = message && `?text=${encodeURIComponent(message)}`;
   return send(message, () => openUrl(`https://wa.me/${phone.replace('+', '')}${text}`));
 }
 
-export const share = (message) => send(message, () => openShareSheet(message));
+const share = (message) => send(message, () => openShareSheet(message));
 
 /** Sends by the business's `linkChannel` setting. */
 export function sendToCustomer({ phone, message, channel }) {

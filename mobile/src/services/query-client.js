@@ -6,6 +6,8 @@ import Constants from 'expo-constants';
 
 const KEEP_MS = 14 * 24 * 60 * 60 * 1000;
 
+const always = () => true;
+
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
@@ -30,11 +32,11 @@ export const persistOptions = {
   buster: Constants.expoConfig.version,
   dehydrateOptions: {
     // Unlike the default, this keeps data whose latest refresh failed: that is when it is needed.
-    shouldDehydrateQuery: ({ queryKey, state, meta }) =>
+    // A query's `meta.persist` is false, or a test of its data.
+    shouldDehydrateQuery: ({ state, meta: { persist = always } = {} }) =>
       state.data !== undefined &&
-      // A stored "no business yet" would reopen Business Setup just after it was finished.
-      (state.data !== null || queryKey[0] !== 'business') &&
-      meta?.persist !== false &&
+      persist &&
+      persist(state.data) &&
       Date.now() - state.dataUpdatedAt < KEEP_MS,
   },
 };

@@ -4,7 +4,9 @@ import path from 'node:path';
 
 const folder = path.resolve(__dirname, '../../../core/locales');
 
-export const catalogueFiles = (file) => JSON.parse(readFileSync(path.join(folder, file), 'utf8'));
+export const bundledFiles = (file) => JSON.parse(readFileSync(path.join(folder, file), 'utf8'));
 
-catalogueFiles.keys = () =>
+bundledFiles.keys = () =>
   readdirSync(folder, { recursive: true }).filter((file) => file.endsWith('.json'));
+
+export const fetchFiles = async () => [];

@@ -1,11 +1,10 @@
-import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, View } from 'react-native';
 import { isDay } from '@core/scheduling';
 import DayAgenda from '@/components/calendar/DayAgenda';
 import DayPicker from '@/components/calendar/DayPicker';
-import IconButton from '@/components/ui/IconButton';
+import SearchButton from '@/components/navigation/SearchButton';
 import Screen from '@/components/ui/Screen';
 import Segmented from '@/components/ui/Segmented';
 import { useDayJobs } from '@/hooks/useJobs';
@@ -21,18 +20,7 @@ export default function CalendarScreen({ navigation, route }) {
   const [view, setView] = useState('month');
 
   return (
-    <Screen
-      scroll={false}
-      title={t('common:tabs.calendar')}
-      actions={
-        <IconButton
-          icon={Search}
-          variant="onDark"
-          label={t('common:search')}
-          onPress={() => navigation.navigate('Search')}
-        />
-      }
-    >
+    <Screen scroll={false} title={t('common:tabs.calendar')} actions={<SearchButton />}>
       <ScrollView refreshControl={<RefreshControl {...refresh} />}>
         <View className="bg-white px-4 pb-1 pt-3">
           <Segmented

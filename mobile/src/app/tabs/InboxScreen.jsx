@@ -1,34 +1,22 @@
 import Inbox from 'lucide-react-native/icons/inbox';
-import Search from 'lucide-react-native/icons/search';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
 import RequestRow from '@/components/inbox/RequestRow';
 import JobList from '@/components/job-list/JobList';
+import SearchButton from '@/components/navigation/SearchButton';
 import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
-import IconButton from '@/components/ui/IconButton';
 import Screen from '@/components/ui/Screen';
 import { useBusiness } from '@/hooks/useBusiness';
 import { useInbox } from '@/hooks/useJobs';
 import { shareFormLink } from '@/services/outreach';
 
-export default function InboxScreen({ navigation }) {
+export default function InboxScreen() {
   const { t } = useTranslation();
   const business = useBusiness();
 
   return (
-    <Screen
-      scroll={false}
-      title={t('common:tabs.inbox')}
-      actions={
-        <IconButton
-          icon={Search}
-          variant="onDark"
-          label={t('common:search')}
-          onPress={() => navigation.navigate('Search')}
-        />
-      }
-    >
+    <Screen scroll={false} title={t('common:tabs.inbox')} actions={<SearchButton />}>
       <JobList
         query={useInbox()}
         renderJob={(job) => <RequestRow job={job} />}

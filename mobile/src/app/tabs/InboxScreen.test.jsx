@@ -1,12 +1,14 @@
-import notifee from '@notifee/react-native';
+import notifee, { EventType } from '@notifee/react-native';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { Linking, Share } from 'react-native';
+import { Linking, Platform, Share } from 'react-native';
 import { formatDay } from '@core/format';
 import { sendLive } from '@/services/live';
 import { usePreferences } from '@/stores/preferences';
 import { newOwner } from '../../../test/owner';
 import { goOffline, goOnline, press, renderApp } from '../../../test/render-app';
 import { dayAhead, sendRequest, storedJob, untilStored } from '../../../test/requests';
+
+const [[sendNotifeeEvent]] = notifee.onForegroundEvent.mock.calls;
 
 const shortDay = (day) => formatDay(day, 'en-GB');
 const longDay = (day) => formatDay(day, 'en-GB', 'long');
@@ -32,6 +34,15 @@ test('requests arrive live, with an alert unless alerts are off', async () => {
   await sendRequest(owner, { name: 'Ruth Adeyemi', phone: '+442079460124' });
   await screen.findByText('Ruth Adeyemi');
   expect(notifee.displayNotification).toHaveBeenCalledTimes(1);
+});
+
+test('the press on an alert that opened the app leads to the Inbox', async () => {
+  const notification = { data: { kind: 'request' } };
+  if (Platform.OS === 'ios')
+    await sendNotifeeEvent({ type: EventType.PRESS, detail: { notification } });
+  else notifee.getInitialNotification.mockResolvedValueOnce({ notification });
+  await renderApp(await newOwner());
+  expect(await screen.findByText('No new requests')).toBeOnTheScreen();
 });
 
 test('the newest request comes first', async () => {

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
+import * as SecureStore from 'expo-secure-store';
 import { I18nManager, Linking, Share } from 'react-native';
 import { editJob } from '@/services/jobs/job-writes';
 import { restoreLanguage } from '@/services/language';
@@ -8,6 +9,7 @@ import { readToken } from '@/services/token-store';
 import { useDialogs } from '@/stores/dialogs';
 import { usePreferences } from '@/stores/preferences';
 import { newAccount, newOwner, serverClient } from '../../../test/owner';
+import { activeTripOf } from '../../../test/phone-position';
 import { goOffline, goOnline, press, renderApp, type } from '../../../test/render-app';
 
 let owner;
@@ -85,8 +87,31 @@ describe('Settings', () => {
       const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
       expect(JSON.stringify(stored)).not.toMatch(/Dana|Marlow|example\.com/);
     });
-    expect(await statusOf(owner.api.get('/me'))).toBe(401);
+    await waitFor(async () => expect(await statusOf(owner.api.get('/me'))).toBe(401));
     expect(await statusOf(otherPhone.api.get('/me'))).toBe(otherPhoneStatus);
+  });
+
+  test.each([
+    ['On this device', 'with no signal'],
+    ['On all devices', 'online'],
+  ])('signing out "%s" in mid-trip, %s, ends the trip and the session', async (choice, signal) => {
+    await owner.addJob();
+    await renderApp(owner);
+    await press('Start');
+    await waitFor(() => expect(Share.share).toHaveBeenCalled());
+    await press('Settings', 'tab');
+    if (signal !== 'online') goOffline();
+    await press(/^Sign out/);
+    await press(choice);
+    await screen.findByText('Start free, no card');
+    await waitFor(async () => expect(await readToken()).toBeNull());
+
+    goOnline();
+    await waitFor(async () => expect(await statusOf(owner.api.get('/me'))).toBe(401));
+    expect(await activeTripOf(await newAccount(owner.email))).toBeNull();
+    await waitFor(async () =>
+      expect(await SecureStore.getItemAsync('tokens-to-revoke')).toBeNull(),
+    );
   });
 
   test('signing out warns about edits that are not sent yet', async () => {

@@ -1,8 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
-import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import UndoBar from '@/components/job/UndoBar';
+import SearchButton from '@/components/navigation/SearchButton';
 import Day from '@/components/today/Day';
 import IconButton from '@/components/ui/IconButton';
 import Loaded from '@/components/ui/Loaded';
@@ -31,12 +31,7 @@ export default function TodayScreen({ navigation }) {
 
   const actions = (
     <>
-      <IconButton
-        icon={Search}
-        label={t('common:search')}
-        variant="onDark"
-        onPress={() => navigation.navigate('Search')}
-      />
+      <SearchButton />
       {!isEmpty && (
         <IconButton
           icon={Plus}

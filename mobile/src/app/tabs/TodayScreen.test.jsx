@@ -73,7 +73,7 @@ test('completing a job offers the next, and Undo withdraws it before the server 
 
   await press('Complete');
   await screen.findByText('1 of 2 done');
-  expect(rowOf('Bob').getByText('Side gate')).toBeOnTheScreen();
+  expect(await rowOf('Bob').findByText('Side gate')).toBeOnTheScreen();
   await expectOnServer(ann, { status: 'completed' });
 });
 

@@ -6,6 +6,7 @@ import { isOpen } from '@core/job-status';
 import Group from '@/components/ui/Group';
 import Notice from '@/components/ui/Notice';
 import Row from '@/components/ui/Row';
+import Overline from '@/components/ui/Overline';
 import Text from '@/components/ui/Text';
 
 function Detail({ label, children }) {
@@ -26,9 +27,7 @@ export default function AddressGroup({ job }) {
   return (
     <Group>
       <View className="gap-2 p-4">
-        <Text role="heading" variant="overline">
-          {t('jobs:editor.address')}
-        </Text>
+        <Overline role="heading">{t('jobs:editor.address')}</Overline>
         <Text selectable variant="row">
           {job.addressText}
         </Text>

@@ -10,18 +10,16 @@ import { View } from 'react-native';
 import { actionsFor } from '@core/job-status';
 import Button from '@/components/ui/Button';
 import { useJobActions } from '@/hooks/useJobActions';
-import { useJobWrites } from '@/hooks/useJobWrites';
-import { useRoute } from '@/hooks/useRoute';
 import { useStartTrip } from '@/hooks/useStartTrip';
+import { act } from '@/services/jobs/job-writes';
+import { openRoute } from '@/services/trip/route';
 
 /** The pinned buttons: the transition table's main action, and the one that goes with it. */
 export default function NextSteps({ job, onSchedule }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { act } = useJobWrites();
   const { decline } = useJobActions(job);
   const { start, startingJobId } = useStartTrip();
-  const openRoute = useRoute();
 
   const route = {
     label: t('status:action.route'),

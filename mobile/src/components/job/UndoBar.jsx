@@ -4,14 +4,13 @@ import { AccessibilityInfo, View } from 'react-native';
 import { isolate } from '@core/format';
 import Button from '@/components/ui/Button';
 import Text from '@/components/ui/Text';
-import { useJobWrites } from '@/hooks/useJobWrites';
 import { useUndoableJob } from '@/hooks/useOutbox';
+import { undoComplete } from '@/services/jobs/job-writes';
 
 /** Shown for as long as the outbox holds a Complete back. */
 export default function UndoBar() {
   const { t } = useTranslation();
   const job = useUndoableJob();
-  const { undoComplete } = useJobWrites();
   const message = job && t('today:undo.completed', { name: isolate(job.customer.name) });
 
   useEffect(() => {

@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { isDay } from '@core/scheduling';
 import Button from '@/components/ui/Button';
 import Sheet from '@/components/ui/Sheet';
+import Overline from '@/components/ui/Overline';
 import Text from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { useScheduleChoice } from '@/hooks/useScheduleChoice';
@@ -63,7 +64,7 @@ export default function ScheduleSheet({ job, day, onClose }) {
           <DayStrip job={job} value={slot.scheduledDate} onChange={pickDay} />
           {hasDay && <WindowChoices job={job} slot={slot} onChange={pick} />}
           <View className="gap-2 border-t border-line pt-4">
-            <Text variant="overline">{t('jobs:schedule.custom')}</Text>
+            <Overline>{t('jobs:schedule.custom')}</Overline>
             <SlotFields slot={slot} errors={errors} onChange={pickCustom} />
           </View>
         </View>

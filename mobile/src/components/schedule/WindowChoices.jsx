@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ChoiceChip from '@/components/ui/ChoiceChip';
+import Overline from '@/components/ui/Overline';
 import Text from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { useFreeWindows } from '@/hooks/useScheduling';
@@ -27,7 +28,7 @@ export default function WindowChoices({ job, slot, onChange }) {
 
   return (
     <View className="gap-2">
-      <Text variant="overline">{t('jobs:schedule.freeWindows')}</Text>
+      <Overline>{t('jobs:schedule.freeWindows')}</Overline>
       {windows.length === 0 ? (
         <Text tone="muted">{isLoading ? t('common:loading') : t('jobs:schedule.full')}</Text>
       ) : (

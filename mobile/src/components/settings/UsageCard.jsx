@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Card from '@/components/ui/Card';
 import Notice from '@/components/ui/Notice';
 import ProgressBar from '@/components/ui/ProgressBar';
+import Overline from '@/components/ui/Overline';
 import Text from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 
@@ -17,7 +18,7 @@ export default function UsageCard({ plan, expiresAt, tripsStarted, limit }) {
   return (
     <Card>
       <View>
-        <Text variant="overline">{t('settings:plan.current')}</Text>
+        <Overline>{t('settings:plan.current')}</Overline>
         <Text variant="display" weight="bold">
           {plan === 'pro' ? t('settings:plan.pro') : t('settings:plan.free')}
         </Text>

@@ -1,11 +1,11 @@
 import Waypoints from 'lucide-react-native/icons/waypoints';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '@/components/ui/Button';
 import { toast } from '@/services/toast';
 import BestOrderSheet from './BestOrderSheet';
 
-function BestOrder({ date, findBestOrder }) {
+export default function BestOrder({ date, findBestOrder }) {
   const { t } = useTranslation();
   const [proposal, setProposal] = useState(null);
 
@@ -26,15 +26,8 @@ function BestOrder({ date, findBestOrder }) {
         onPress={propose}
       />
       {proposal && (
-        <BestOrderSheet
-          date={date}
-
-          proposal={proposal}
-          onClose={() => setProposal(null)}
-        />
+        <BestOrderSheet date={date} proposal={proposal} onClose={() => setProposal(null)} />
       )}
     </>
   );
 }
-
-export default memo(BestOrder);

@@ -5,7 +5,7 @@ import Notice from '@/components/ui/Notice';
 import Sheet from '@/components/ui/Sheet';
 import Text from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
-import { useJobWrites } from '@/hooks/useJobWrites';
+import { reorderDay } from '@/services/jobs/job-writes';
 import { shortAddress } from '@/utils/short-address';
 
 function describeGain(t, { savedSeconds, savedLateMinutes }) {
@@ -21,7 +21,6 @@ function describeGain(t, { savedSeconds, savedLateMinutes }) {
 export default function BestOrderSheet({ date, proposal, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { reorderDay } = useJobWrites();
   const [gain, cost] = describeGain(t, proposal);
   const waiting = proposal.jobIds
     .map((id) => proposal.jobs.find((job) => job.id === id))

@@ -2,8 +2,8 @@ import History from 'lucide-react-native/icons/history';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, View } from 'react-native';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { isOpen } from '@core/job-status';
+import ReorderScrollView from '@/components/reorder/ReorderScrollView';
 import ScheduleSheet from '@/components/schedule/ScheduleSheet';
 import Button from '@/components/ui/Button';
 import Notice from '@/components/ui/Notice';
@@ -27,7 +27,7 @@ const CONTENT = { flexGrow: 1, paddingBottom: 72 };
 export default function Day({ day, onAdd, onRefresh }) {
   const { date, jobs, unfinished, newCount, nextDay } = day;
   const { t } = useTranslation();
-  const scrollRef = useAnimatedRef();
+  const scrollRef = useRef(null);
   const refresh = usePullToRefresh(onRefresh);
   const isDemo = useRegion().data?.isDemo;
   const [moving, setMoving] = useState(null);
@@ -44,7 +44,7 @@ export default function Day({ day, onAdd, onRefresh }) {
   const pointsToUnfinished = hasWork && unfinished.length > 0;
 
   return (
-    <Animated.ScrollView
+    <ReorderScrollView
       ref={scrollRef}
       testID="day"
       contentContainerStyle={CONTENT}
@@ -71,7 +71,7 @@ export default function Day({ day, onAdd, onRefresh }) {
         {jobs.length === 0 ? (
           <EmptyDay onAdd={onAdd} />
         ) : (
-          <DayList key={date} {...{ date, jobs, stops, startingJobId, run, scrollRef }} />
+          <DayList key={date} {...{ jobs, stops, startingJobId, run }} />
         )}
         {jobs.length > 0 && !hasWork && <Notice tone="success" title={t('today:allDone')} />}
         {!hasWork && <ComingUp newCount={newCount} nextDay={nextDay} />}
@@ -91,6 +91,6 @@ export default function Day({ day, onAdd, onRefresh }) {
           onClose={() => setMoving(null)}
         />
       )}
-    </Animated.ScrollView>
+    </ReorderScrollView>
   );
 }

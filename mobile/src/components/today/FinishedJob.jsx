@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import StatusChip from '@/components/job/StatusChip';
 import Text from '@/components/ui/Text';
@@ -6,7 +5,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { shortAddress } from '@/utils/short-address';
 import JobHandle from './JobHandle';
 
-function FinishedJob({ job, run }) {
+export default function FinishedJob({ job, run }) {
   const format = useFormat();
   return (
     <JobHandle
@@ -28,5 +27,3 @@ function FinishedJob({ job, run }) {
     </JobHandle>
   );
 }
-
-export default memo(FinishedJob);

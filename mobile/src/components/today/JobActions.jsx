@@ -32,19 +32,19 @@ function useHasJustBecomeNext(isNext) {
 }
 
 /** An open job's next step, and Route. They wrap under each other when the text is large. */
-export default function JobActions({ job, isNext, isStarting, run }) {
+export default function JobActions({ job, isNext, isRaised, isStarting, run }) {
   const { t } = useTranslation();
   const hasJustBecomeNext = useHasJustBecomeNext(isNext);
   const [action] = actionsFor(job.status);
   const { key, icon } = MAIN_ACTIONS[action];
-  const sizing = isNext ? { size: 'large' } : { style: GLOVE_SIZED };
+  const sizing = isRaised ? { size: 'large' } : { style: GLOVE_SIZED };
   return (
     <View className="flex-row flex-wrap gap-2">
       <Button
         {...sizing}
         label={t(key)}
         icon={icon}
-        variant={isNext ? 'primary' : 'outline'}
+        variant={isRaised ? 'primary' : 'outline'}
         busy={isStarting}
         disabled={hasJustBecomeNext}
         className="max-w-full grow-[4]"
@@ -58,7 +58,7 @@ export default function JobActions({ job, isNext, isStarting, run }) {
         className="max-w-full grow"
         onPress={() => run('route', job)}
       />
-      {!isNext && (
+      {!isRaised && (
         <IconButton
           icon={Ellipsis}
           label={t('today:more')}

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
-import Sortable from 'react-native-sortables';
-
-export const DRAG_AFTER_MS = 350;
+import ReorderHandle, { DRAG_AFTER_MS } from '@/components/reorder/ReorderHandle';
 
 // Having a handler keeps the release of a long press from counting as a tap.
 const leaveToDrag = () => {};
@@ -10,8 +8,9 @@ const leaveToDrag = () => {};
 /** The part of a row that opens the job on a tap, and lifts the row on a long press. */
 export default function JobHandle({ job, run, className = '', children }) {
   const { t } = useTranslation();
+  const reorder = (ids) => run('reorder', ids);
   return (
-    <Sortable.Handle>
+    <ReorderHandle id={job.id} onReorder={reorder}>
       <Pressable
         role="button"
         accessibilityActions={[
@@ -26,6 +25,6 @@ export default function JobHandle({ job, run, className = '', children }) {
       >
         {children}
       </Pressable>
-    </Sortable.Handle>
+    </ReorderHandle>
   );
 }

@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isolate } from '@core/format';
 import Button from '@/components/ui/Button';
 import Text from '@/components/ui/Text';
-import { useJobWrites } from '@/hooks/useJobWrites';
 import { useRefusedWrites, useStuckWriteCount } from '@/hooks/useOutbox';
 import { confirm } from '@/services/dialog';
+import { discardRefused } from '@/services/jobs/job-writes';
 import Fact from './Fact';
 
 const WITH_TYPING = ['save', 'edit'];
@@ -17,7 +16,6 @@ const WITH_TYPING = ['save', 'edit'];
 function RefusedWrite({ write: { id, kind, job, body, error } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { discardRefused } = useJobWrites();
   const hasTyping = WITH_TYPING.includes(kind);
 
   async function discard() {
@@ -63,7 +61,7 @@ function RefusedWrite({ write: { id, kind, job, body, error } }) {
 }
 
 /** What the server refused, and how much has yet to reach it. */
-function OutboxNotices() {
+export default function OutboxNotices() {
   const { t } = useTranslation();
   const refused = useRefusedWrites();
   const stuck = useStuckWriteCount();
@@ -76,5 +74,3 @@ function OutboxNotices() {
     </>
   );
 }
-
-export default memo(OutboxNotices);

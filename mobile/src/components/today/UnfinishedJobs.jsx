@@ -1,5 +1,5 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import Button from '@/components/ui/Button';
@@ -47,7 +47,7 @@ function UnfinishedJob({ job, run }) {
 }
 
 /** Open jobs from earlier days, the latest first. */
-function UnfinishedJobs({ jobs, run, onLayout }) {
+export default function UnfinishedJobs({ jobs, run, onLayout }) {
   const { t } = useTranslation();
   const [limit, setLimit] = useState(PAGE);
   return (
@@ -64,5 +64,3 @@ function UnfinishedJobs({ jobs, run, onLayout }) {
     </View>
   );
 }
-
-export default memo(UnfinishedJobs);

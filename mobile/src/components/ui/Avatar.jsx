@@ -1,14 +1,16 @@
+import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
 import Text from './Text';
 
-const initialsOf = (name) =>
+const initialsOf = (name, language) =>
   (name.match(/[\p{L}\p{N}][^\s]*/gu) ?? [])
     .slice(0, 2)
-    .map(([letter]) => letter.toUpperCase())
+    .map(([letter]) => letter.toLocaleUpperCase(language))
     .join('');
 
 /** A logo, or the initials of the name. It is decoration: the name is always written beside it. */
 export default function Avatar({ name = '', uri, size = 48 }) {
+  const { language } = useTranslation().i18n;
   const box = { width: size, height: size };
   return (
     <View
@@ -25,7 +27,7 @@ export default function Avatar({ name = '', uri, size = 48 }) {
           allowFontScaling={false}
           style={{ fontSize: size * 0.36, lineHeight: size * 0.5 }}
         >
-          {initialsOf(name)}
+          {initialsOf(name, language)}
         </Text>
       )}
     </View>

@@ -1,5 +1,6 @@
 import { Children } from 'react';
 import { View } from 'react-native';
+import Overline from './Overline';
 import Text from './Text';
 
 /** A captioned list of Rows and SwitchRows, with a divider between each two. */
@@ -8,9 +9,9 @@ export default function Group({ title, footer, children }) {
     <View className="gap-2">
       <View className="overflow-hidden rounded-xl border border-line bg-white">
         {title ? (
-          <Text role="heading" variant="overline" className="px-4 pb-1 pt-4">
+          <Overline role="heading" className="px-4 pb-1 pt-4">
             {title}
-          </Text>
+          </Overline>
         ) : null}
         {Children.toArray(children).map((row, index) => (
           <View key={row.key} className={index > 0 ? 'border-t border-soft' : ''}>

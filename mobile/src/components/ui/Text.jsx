@@ -8,7 +8,6 @@ const VARIANTS = {
   body: { size: 'text-base' },
   detail: { size: 'text-sm', tone: 'muted' },
   caption: { size: 'text-xs', tone: 'muted' },
-  overline: { size: 'text-xs uppercase', weight: 'semibold', tone: 'muted' },
 };
 
 const WEIGHTS = {

@@ -3,7 +3,9 @@ import { backoffMs } from '@/utils/backoff';
 import { deliver } from './deliver';
 import { EMPTY_QUEUE, createStoredQueue } from './stored-queue';
 
-export const UNDO_MS = 5000;
+const UNDO_MS = 5000;
+// Showing a write comes before the work of sending it.
+const SEND_AFTER_MS = 100;
 
 const CLOSED = { ...EMPTY_QUEUE, isOpen: false, heldIds: [], failures: 0 };
 
@@ -123,7 +125,7 @@ export function createOutbox({ storage, request, onTaken, onSettled }) {
     async add(writes, { undoable = false } = {}) {
       hold(undoable ? idsOf(writes) : []);
       await update((queue) => ({ ...queue, waiting: [...queue.waiting, ...writes] }));
-      send();
+      setTimeout(send, SEND_AFTER_MS);
     },
 
     async undo() {

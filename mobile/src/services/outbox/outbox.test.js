@@ -50,7 +50,8 @@ test('a write whose answer was lost does not undo what another device did since'
   await sendAll(engine, note('Mine'));
   await owner.api.patch(`/jobs/${job.id}`, { notes: 'Theirs' });
   losesAnswers = false;
-  await engine.outbox.send();
+  // A retry that is already under way still loses its answer.
+  while (queueOf(engine).waiting.length > 0) await engine.outbox.send();
   expect((await onServer()).notes).toBe('Theirs');
   expect(shownBy(engine).notes).toBe('Theirs');
 });

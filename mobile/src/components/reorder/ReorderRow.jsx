@@ -1,0 +1,42 @@
+import { useContext, useEffect, useRef } from 'react';
+import { Platform } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useStore } from 'zustand';
+import { DragContext } from './drag';
+
+// A browser otherwise works through every row of a long list for each touch and frame.
+const SKIPPED_OFF_SCREEN = Platform.select({ web: { contentVisibility: 'auto' } });
+const SIZE_WHILE_SKIPPED = Platform.select({ web: { containIntrinsicSize: 'auto 212px' } });
+const HIDDEN = { opacity: 0 };
+const SLIDING = { transitionProperty: 'transform', transitionDuration: 150 };
+
+/**
+ * A row that makes way for the one being dragged. It needs a ReorderHandle inside it, and clips
+ * what it holds unless it `overflows`.
+ */
+export default function ReorderRow({ id, overflows, testID, children }) {
+  const { store, rows, drop } = useContext(DragContext);
+  const view = useRef(null);
+  const isLifted = useStore(store, ({ lifted }) => lifted?.id === id);
+  const shift = useStore(store, ({ lifted, shifts }) => lifted && (shifts[id] ?? 0));
+
+  useEffect(() => {
+    rows.set(id, { view: view.current, content: children });
+    return () => void rows.delete(id);
+  }, [rows, id, children]);
+  // Another device may take the job away in mid-drag.
+  useEffect(() => () => void drop(id), [drop, id]);
+
+  // Nothing slides after the drop, when the rows really change places.
+  const resting = overflows ? null : SKIPPED_OFF_SCREEN;
+  const moved = shift === null ? resting : { ...SLIDING, transform: [{ translateY: shift }] };
+  return (
+    <Animated.View
+      ref={view}
+      testID={testID}
+      style={[SIZE_WHILE_SKIPPED, isLifted ? HIDDEN : moved]}
+    >
+      {children}
+    </Animated.View>
+  );
+}

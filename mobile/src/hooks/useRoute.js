@@ -1,3 +1,0 @@
-import { openRoute } from '@/services/trip/route';
-
-export const useRoute = () => openRoute;

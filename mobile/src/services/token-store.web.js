@@ -1,7 +1,0 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
-const KEY = 'session-token';
-
-export const readToken = () => AsyncStorage.getItem(KEY);
-export const writeToken = (token) => AsyncStorage.setItem(KEY, token);
-export const deleteToken = () => AsyncStorage.removeItem(KEY);
