@@ -4,6 +4,7 @@ import { EventEmitter } from 'node:events';
 export function createLocalBus() {
   const channels = new EventEmitter().setMaxListeners(0);
   return {
+    isShared: false,
     publish(channel, message) {
       channels.emit(channel, message);
     },

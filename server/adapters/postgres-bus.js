@@ -129,6 +129,7 @@ export async function createPostgresBus(connectionString, log) {
   const checkTimer = setInterval(flush, CHECK_MS).unref();
 
   return {
+    isShared: true,
     subscribe: local.subscribe,
     onResume: (listener) => void resumeListeners.push(listener),
 

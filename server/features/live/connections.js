@@ -67,7 +67,7 @@ class Connection {
   }
 
   onClose(listener) {
-    this.#socket.once('close', listener);
+    this.#socket.on('close', listener);
   }
 
   /** Asks a silent peer for a sign of life, and drops one that gave none since it was last asked. */

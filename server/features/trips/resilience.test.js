@@ -107,7 +107,11 @@ describe('two processes on one database', () => {
     const peer = { isCut: false, resume: () => resumeListeners.forEach((listener) => listener()) };
     const carry = (message, deliver) =>
       peer.isCut || setImmediate(deliver, JSON.parse(JSON.stringify(message)));
+    const { isShared } = bus;
+    bus.isShared = true;
+    onTestFinished(() => void Object.assign(bus, { isShared }));
     const peerBus = {
+      isShared: true,
       publish: (channel, message) => carry(message, (copy) => bus.publish(channel, copy)),
       subscribe: (channel, listener) =>
         bus.subscribe(channel, (message) => carry(message, listener)),

@@ -84,9 +84,11 @@ export function createTripsService(context) {
       return forOwner(await store.findLatestTrip(db, jobId));
     },
 
-    /** The last request may have gone to another process, so this one catches up first. */
-    pingByHttp: async (business, id, ping) =>
-      pipeline.receive(owned(business, await live.reload(id)), ping, { isUrgent: true }),
+    /** With several processes the last request may have gone to another, so this one catches up first. */
+    async pingByHttp(business, id, ping) {
+      const trip = await (adapters.bus.isShared ? live.reload(id) : live.get(id));
+      return pipeline.receive(owned(business, trip), ping, { isUrgent: true });
+    },
 
     /** A trip that is gone, or someone else's, reads as ended: either way the phone must stop. */
     async pingBySocket(businessId, ping) {
