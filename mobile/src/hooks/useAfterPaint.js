@@ -1,8 +1,8 @@
 import { startTransition, useEffect, useState } from 'react';
 
 /** Follows `value` a frame late. `useDeferredValue` would still render ahead of that frame. */
-export function useAfterPaint(value) {
-  const [painted, setPainted] = useState(value);
+export function useAfterPaint(value, atFirst = value) {
+  const [painted, setPainted] = useState(atFirst);
   useEffect(() => {
     if (value === painted) return undefined;
     let timer;

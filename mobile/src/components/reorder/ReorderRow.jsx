@@ -2,6 +2,7 @@ import { useContext, useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useStore } from 'zustand';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { DragContext } from './drag';
 
 // A browser otherwise works through every row of a long list for each touch and frame.
@@ -17,6 +18,8 @@ const SLIDING = { transitionProperty: 'transform', transitionDuration: 150 };
 export default function ReorderRow({ id, overflows, testID, children }) {
   const { store, rows, drop } = useContext(DragContext);
   const view = useRef(null);
+  // A row that was never laid out would be so in mid-scroll, and cost that frame.
+  const isLaidOut = useAfterPaint(true, !SKIPPED_OFF_SCREEN);
   const isLifted = useStore(store, ({ lifted }) => lifted?.id === id);
   const shift = useStore(store, ({ lifted, shifts }) => lifted && (shifts[id] ?? 0));
 
@@ -28,7 +31,7 @@ export default function ReorderRow({ id, overflows, testID, children }) {
   useEffect(() => () => void drop(id), [drop, id]);
 
   // Nothing slides after the drop, when the rows really change places.
-  const resting = overflows ? null : SKIPPED_OFF_SCREEN;
+  const resting = overflows || !isLaidOut ? null : SKIPPED_OFF_SCREEN;
   const moved = shift === null ? resting : { ...SLIDING, transform: [{ translateY: shift }] };
   return (
     <Animated.View
