@@ -164,6 +164,21 @@ test('a row held at the edge scrolls a long day, and lands where it is dropped',
   expect(page.url()).not.toContain('/jobs/');
 });
 
+test('Today opens on the job under way, which can share again once sharing has stopped', async () => {
+  const { id: jobId } = (await bookDay(owner, 9, 30))[5];
+  const trip = `/trips/${crypto.randomUUID()}`;
+  ok(await owner.put(trip, { jobId }));
+  ok(await owner.post(`${trip}/end`, { reason: 'stopped' }));
+  page = await openToday(browser, server, {
+    owner,
+    permissions: ['geolocation', 'clipboard-read', 'clipboard-write'],
+    geolocation: { latitude: 51.47, longitude: -0.1 },
+  });
+  await expect.poll(async () => (await rowOf(page, 'Luis').boundingBox()).y).toBeLessThan(400);
+  await tapInRow(page, 'Luis', 'Share my position again');
+  await see(/^\d+ min$/, rowOf(page, 'Luis'));
+});
+
 test('a server that never answers leaves stored jobs on screen, through midnight too', async () => {
   await bookDay(owner, 1);
   await owner.addJob({

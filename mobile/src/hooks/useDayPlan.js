@@ -54,7 +54,10 @@ export function useDayPlan(dayJobs) {
     };
     function findBestOrder() {
       const proposal = bestOrder(input);
-      return proposal && { ...proposal, jobs };
+      if (!proposal) return null;
+      const reordered = proposal.jobIds.map((id) => jobs.find((job) => job.id === id));
+      const { finishMinute } = forecastDay({ ...input, jobs: reordered });
+      return { ...proposal, jobs: reordered, finishMinute };
     }
     return { ...forecastDay(input), findBestOrder };
   }, [jobs, now, timeZone, times, homeArea, tripMinutes]);

@@ -19,12 +19,10 @@ const roundLate = (minutes) =>
 
 const withStatus = (jobs, status) => jobs.find((job) => job.status === status);
 
-/** The job being driven to or worked on, or else the first that waits. */
-const nextJobOf = (jobs) =>
-  withStatus(jobs, 'en_route') ?? withStatus(jobs, 'arrived') ?? withStatus(jobs, 'scheduled');
+const underWayOf = (jobs) => withStatus(jobs, 'en_route') ?? withStatus(jobs, 'arrived');
 
-function useGrowingLimit(total) {
-  const [limit, setLimit] = useState(FIRST_ROWS);
+function useGrowingLimit(atFirst, total) {
+  const [limit, setLimit] = useState(atFirst);
   const isShort = limit <= total;
   useEffect(() => {
     if (!isShort) return undefined;
@@ -37,13 +35,16 @@ function useGrowingLimit(total) {
 
 /** The rows of Today's list. `foldable` counts the finished jobs that lead it, if they are many. */
 export function useDayRows({ jobs, stops, startingJobId, isUnfolded }) {
-  const limit = useGrowingLimit(jobs.length);
+  // Today opens on the job under way, wherever in the list it is.
+  const [openedOn] = useState(() => underWayOf(jobs));
+  const openBefore = jobs.filter((job) => isOpen(job.status)).indexOf(openedOn);
+  const limit = useGrowingLimit(FIRST_ROWS + Math.max(0, openBefore), jobs.length);
 
   return useMemo(() => {
     const firstOpen = jobs.findIndex((job) => isOpen(job.status));
     const finished = firstOpen < 0 ? jobs.length : firstOpen;
     const foldable = finished > MOST_FINISHED_SHOWN ? finished : 0;
-    const next = nextJobOf(jobs);
+    const next = underWayOf(jobs) ?? withStatus(jobs, 'scheduled');
     const start = isUnfolded ? 0 : foldable;
     const rows = jobs.slice(start, start + limit).map((job) => {
       const { driveSeconds = null, lateMinutes = 0 } = (isOpen(job.status) && stops[job.id]) || {};
@@ -53,10 +54,11 @@ export function useDayRows({ jobs, stops, startingJobId, isUnfolded }) {
         job,
         isNext: job === next,
         isStarting: job.id === startingJobId,
+        startsInView: job.id === openedOn?.id,
         driveMinutes,
         lateMinutes: roundLate(lateMinutes),
       };
     });
     return { rows, foldable };
-  }, [jobs, stops, startingJobId, isUnfolded, limit]);
+  }, [jobs, stops, startingJobId, isUnfolded, limit, openedOn]);
 }

@@ -101,6 +101,7 @@ test('a job that will miss its window is flagged, and Best order applies only wh
   await screen.findByText('Over an hour late');
   await press('Best order');
   await screen.findByText(/Cuts lateness by/);
+  expect(screen.getAllByText(/Finish around/)).toHaveLength(2);
   await press('Close');
   expect([waitingWrites(), (await onServer(bob)).position]).toEqual([0, 1]);
 

@@ -15,8 +15,8 @@ const SLIDING = { transitionProperty: 'transform', transitionDuration: 150 };
  * A row that makes way for the one being dragged. It needs a ReorderHandle inside it, and clips
  * what it holds unless it `overflows`.
  */
-export default function ReorderRow({ id, overflows, testID, children }) {
-  const { store, rows, drop } = useContext(DragContext);
+export default function ReorderRow({ id, overflows, startsInView, testID, children }) {
+  const { store, rows, drop, reveal } = useContext(DragContext);
   const view = useRef(null);
   // A row that was never laid out would be so in mid-scroll, and cost that frame.
   const isLaidOut = useAfterPaint(true, !SKIPPED_OFF_SCREEN);
@@ -30,6 +30,12 @@ export default function ReorderRow({ id, overflows, testID, children }) {
   // Another device may take the job away in mid-drag.
   useEffect(() => () => void drop(id), [drop, id]);
 
+  const isRevealed = useRef(false);
+  function revealOnce() {
+    if (!isRevealed.current) reveal(view.current);
+    isRevealed.current = true;
+  }
+
   // Nothing slides after the drop, when the rows really change places.
   const resting = overflows || !isLaidOut ? null : SKIPPED_OFF_SCREEN;
   const moved = shift === null ? resting : { ...SLIDING, transform: [{ translateY: shift }] };
@@ -37,6 +43,7 @@ export default function ReorderRow({ id, overflows, testID, children }) {
     <Animated.View
       ref={view}
       testID={testID}
+      onLayout={startsInView ? revealOnce : undefined}
       style={[SIZE_WHILE_SKIPPED, isLifted ? HIDDEN : moved]}
     >
       {children}

@@ -6,6 +6,7 @@ import { lockScroll } from './scroll-lock';
 // Within this distance of the top or bottom edge, the finger scrolls the list.
 const EDGE = 80;
 const FASTEST_POINTS_A_MS = 1;
+const MARGIN = 8;
 const AT_REST = { lifted: null, shifts: {} };
 
 export const DragContext = createContext(null);
@@ -49,10 +50,19 @@ export function createDrag(fingerY) {
     views = refs;
   }
 
+  const offsetOf = (box) => box.top - boxOf(views.scroller.current.getInnerViewRef()).top;
+
+  /** Scrolls a row to the top, unless it already starts in the upper half. */
+  function reveal(view) {
+    const [box, { top, height }] = [boxOf(view), boxOf(views.viewport.current)];
+    if (box.top < top + height / 2) return;
+    views.scroller.current.scrollTo({ y: offsetOf(box) - MARGIN, animated: false });
+  }
+
   /** Starts to follow the finger, and returns the function that takes one frame's step. */
   function startFollowing(id, startY) {
     const viewport = boxOf(views.viewport.current);
-    const startScroll = viewport.top - boxOf(views.scroller.current.getInnerViewRef()).top;
+    const startScroll = offsetOf(viewport);
     const boxes = [...rows]
       .map(([rowId, { view }]) => ({ id: rowId, ...boxOf(view) }))
       .sort((a, b) => a.top - b.top);
@@ -102,5 +112,5 @@ export function createDrag(fingerY) {
     if (!held) store.setState(AT_REST);
   }
 
-  return { store, rows, fingerY, attach, lift, drop };
+  return { store, rows, fingerY, attach, reveal, lift, drop };
 }

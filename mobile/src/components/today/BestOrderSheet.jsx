@@ -7,6 +7,7 @@ import Text from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { reorderDay } from '@/services/jobs/job-writes';
 import { shortAddress } from '@/utils/short-address';
+import { finishText } from './finish-text';
 
 function describeGain(t, { savedSeconds, savedLateMinutes }) {
   const minutes = Math.round(savedSeconds / 60);
@@ -22,9 +23,8 @@ export default function BestOrderSheet({ date, proposal, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
   const [gain, cost] = describeGain(t, proposal);
-  const waiting = proposal.jobIds
-    .map((id) => proposal.jobs.find((job) => job.id === id))
-    .filter((job) => job?.status === 'scheduled');
+  const finish = finishText(proposal.finishMinute, t, format);
+  const waiting = proposal.jobs.filter((job) => job.status === 'scheduled');
 
   async function accept() {
     if (await reorderDay(date, proposal.jobIds)) onClose();
@@ -37,7 +37,7 @@ export default function BestOrderSheet({ date, proposal, onClose }) {
       footer={<Button label={t('today:bestOrder.accept')} size="large" onPress={accept} />}
     >
       <Notice tone="success" title={gain}>
-        {cost}
+        {cost ? `${cost} · ${finish}` : finish}
       </Notice>
       {waiting.map((job, index) => (
         <View key={job.id} accessible className="flex-row items-center gap-3">

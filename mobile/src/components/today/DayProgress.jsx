@@ -1,22 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { DAY, MINUTE, toTime } from '@core/calendar-days';
 import Text from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
-
-const MINUTES_A_DAY = DAY / MINUTE;
-// A forecast to the minute would promise more than it knows.
-const ROUND_TO_MINUTES = 5;
+import { finishText } from './finish-text';
 
 function Finish({ minute }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const rounded = Math.ceil(minute / ROUND_TO_MINUTES) * ROUND_TO_MINUTES;
   return (
     <Text tone="dim" className="max-w-full">
-      {rounded < MINUTES_A_DAY
-        ? t('today:finish', { time: format.time(toTime(rounded)) })
-        : t('today:finishTomorrow')}
+      {finishText(minute, t, format)}
     </Text>
   );
 }

@@ -16,7 +16,8 @@ const MAIN_ACTIONS = {
   complete: { key: 'status:action.complete', icon: Check },
 };
 
-const GLOVE_SIZED = { minHeight: 56 };
+// Narrow enough to share a small screen's line with More, and still high enough for a glove.
+const PLAIN = { size: 'small', style: { minHeight: 56 } };
 
 const SECOND_TAP_MS = 600;
 
@@ -37,32 +38,32 @@ export default function JobActions({ job, isNext, isRaised, isStarting, run }) {
   const hasJustBecomeNext = useHasJustBecomeNext(isNext);
   const [action] = actionsFor(job.status);
   const { key, icon } = MAIN_ACTIONS[action];
-  const sizing = isRaised ? { size: 'large' } : { style: GLOVE_SIZED };
+  const look = (Icon) => (isRaised ? { size: 'large', icon: Icon } : PLAIN);
   return (
-    <View className="flex-row flex-wrap gap-2">
-      <Button
-        {...sizing}
-        label={t(key)}
-        icon={icon}
-        variant={isRaised ? 'primary' : 'outline'}
-        busy={isStarting}
-        disabled={hasJustBecomeNext}
-        className="max-w-full grow-[4]"
-        onPress={() => run(action, job)}
-      />
-      <Button
-        {...sizing}
-        label={t('status:action.route')}
-        icon={Navigation}
-        variant="secondary"
-        className="max-w-full grow"
-        onPress={() => run('route', job)}
-      />
+    <View className="flex-row gap-1">
+      <View className="flex-1 flex-row flex-wrap gap-2">
+        <Button
+          {...look(icon)}
+          label={t(key)}
+          variant={isRaised ? 'primary' : 'outline'}
+          busy={isStarting}
+          disabled={hasJustBecomeNext}
+          className="max-w-full grow-[4]"
+          onPress={() => run(action, job)}
+        />
+        <Button
+          {...look(Navigation)}
+          label={t('status:action.route')}
+          variant="secondary"
+          className="max-w-full grow"
+          onPress={() => run('route', job)}
+        />
+      </View>
       {!isRaised && (
         <IconButton
           icon={Ellipsis}
           label={t('today:more')}
-          className="-me-2 self-center"
+          className="-me-3 self-center"
           onPress={() => run('menu', job)}
         />
       )}

@@ -9,11 +9,11 @@ import FinishedJob from './FinishedJob';
 import OpenJob from './OpenJob';
 
 /** A job with the drive that leads to it. */
-function JobRow({ driveMinutes, ...props }) {
+function JobRow({ driveMinutes, startsInView, ...props }) {
   const { t } = useTranslation();
   const { job, isNext, run } = props;
   return (
-    <ReorderRow id={job.id} testID="job-row" overflows={isNext}>
+    <ReorderRow id={job.id} testID="job-row" overflows={isNext} startsInView={startsInView}>
       <View className="gap-2 pb-2">
         {driveMinutes && (
           <Fact icon={Truck} className="px-4">

@@ -7,6 +7,7 @@ import JobBrief from './JobBrief';
 import JobHandle from './JobHandle';
 import JobSummary from './JobSummary';
 import LateWarning from './LateWarning';
+import ShareAgain from './ShareAgain';
 import Shortcuts from './Shortcuts';
 
 const RAISED = { boxShadow: '0 6px 16px rgba(0, 0, 0, 0.12)' };
@@ -40,6 +41,7 @@ export default function OpenJob({ job, isNext, isStarting, lateMinutes, run }) {
           isStarting={isStarting}
           run={run}
         />
+        {job.status === 'en_route' && !isStarting && <ShareAgain job={job} run={run} />}
         {isRaised && <JobBrief job={job} onPress={() => run('open', job)} />}
       </View>
       {isRaised && <Shortcuts job={job} run={run} />}

@@ -24,21 +24,23 @@ function UnfinishedJob({ job, run }) {
       <Pressable role="button" className="active:opacity-60" onPress={() => run('open', job)}>
         <JobSummary job={job} when={format.day(job.scheduledDate)} />
       </Pressable>
-      <View className="flex-row flex-wrap gap-2">
-        {CHOICES.map(({ command, key, variant }) => (
-          <Button
-            key={command}
-            label={t(key)}
-            variant={variant}
-            size="small"
-            className="max-w-full grow"
-            onPress={() => run(command, job)}
-          />
-        ))}
+      <View className="flex-row gap-1">
+        <View className="flex-1 flex-row flex-wrap gap-2">
+          {CHOICES.map(({ command, key, variant }) => (
+            <Button
+              key={command}
+              label={t(key)}
+              variant={variant}
+              size="small"
+              className="max-w-full grow"
+              onPress={() => run(command, job)}
+            />
+          ))}
+        </View>
         <IconButton
           icon={CircleX}
           label={t('status:action.cancel')}
-          className="-me-2 self-center"
+          className="-me-3 self-center"
           onPress={() => run('cancel', job)}
         />
       </View>
