@@ -23,9 +23,9 @@ export function useFormat() {
       window: (start, end) => formatWindow(start, end, locale),
       clock: (instant) => formatClock(toEpoch(instant), locale, timeZone),
       moment: (instant) => formatMoment(toEpoch(instant), locale, timeZone),
-      // Right-to-left text would otherwise reverse the groups of digits.
+      // Neither a line break nor right-to-left text may part or reverse the groups of digits.
       phone: (e164) => {
-        const text = formatPhone(e164, country);
+        const text = formatPhone(e164, country).replaceAll(' ', '\u00a0');
         return isRightToLeft(language) ? `\u2066${text}\u2069` : text;
       },
     };

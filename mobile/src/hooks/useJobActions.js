@@ -1,30 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
-import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
 import { isolate } from '@core/format';
-import { eraseCustomerOf } from '@/services/customers';
 import { confirm } from '@/services/dialog';
 import { act, deleteJob } from '@/services/jobs/job-writes';
-import { errorMessage } from '@/services/request-errors';
-import { toast } from '@/services/toast';
-import { useAction } from './useAction';
 import { useCustomerMessage } from './useCustomerMessage';
+import { useErasure } from './useErasure';
 
 /** The steps on Job Detail that cannot be taken back. Each asks first. */
 export function useJobActions(job) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { offerMessage } = useCustomerMessage();
-
-  const erasing = useAction(eraseCustomerOf, {
-    onSuccess() {
-      toast.success(t('jobs:ask.erased'));
-      // The screens beneath may show this customer's other jobs.
-      navigation.popToTop();
-    },
-    onError: (error) => toast.error(t('jobs:ask.notErased'), errorMessage(error)),
-  });
+  const { erase, isErasing } = useErasure(
+    { id: job.customerId, ...job.customer },
+    // The screens beneath may show this customer's other jobs.
+    () => navigation.popToTop(),
+  );
 
   const isSure = (question) =>
     confirm({ body: t('jobs:ask.final'), destructive: true, ...question });
@@ -72,16 +64,6 @@ export function useJobActions(job) {
     if (isConfirmed && (await deleteJob(job))) navigation.goBack();
   }
 
-  async function erase() {
-    const isConfirmed = await isSure({
-      icon: UserX,
-      title: t('jobs:ask.erase', { name: isolate(job.customer.name) }),
-      body: t('jobs:ask.eraseBody'),
-      confirmLabel: t('jobs:action.erase'),
-    });
-    if (isConfirmed) erasing.mutate(job);
-  }
-
   return {
     decline,
     cancel,
@@ -89,6 +71,6 @@ export function useJobActions(job) {
     cancelTrip,
     remove,
     erase,
-    isErasing: erasing.isPending,
+    isErasing,
   };
 }

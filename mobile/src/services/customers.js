@@ -1,5 +1,5 @@
 import { api } from './api';
-import { forgetCustomerJobs, sendWaitingWrites } from './jobs/sync';
+import { engine, forgetCustomerJobs } from './jobs/sync';
 import { queryClient } from './query-client';
 
 export const customersQuery = (q) => ({
@@ -12,11 +12,28 @@ export const customersQuery = (q) => ({
   retry: false,
 });
 
-/** Deletes a job's customer with all their jobs. It needs the server, and never waits in the outbox. */
-export async function eraseCustomerOf(job) {
+/** Under `jobs`, since the server announces a request with them. */
+export const erasureRequestsQuery = {
+  queryKey: ['jobs', 'erasure requests'],
+  queryFn: async () => [...(await api.get('/erasure-requests')).data.customers],
+};
+
+const dropErasureRequest = (customerId) =>
+  queryClient.setQueryData(erasureRequestsQuery.queryKey, (askers) =>
+    askers?.filter(({ id }) => id !== customerId),
+  );
+
+export async function dismissErasureRequest(customerId) {
+  await api.delete(`/erasure-requests/${customerId}`);
+  dropErasureRequest(customerId);
+}
+
+/** Deletes a customer with all their jobs. It needs the server, and never waits in the outbox. */
+export async function eraseCustomer(customerId) {
   // A write that was still waiting could bring the customer back.
-  await sendWaitingWrites(job.id);
-  await api.delete(`/customers/${job.customerId}`);
-  forgetCustomerJobs(job.customerId);
+  await engine.outbox.release();
+  await api.delete(`/customers/${customerId}`);
+  forgetCustomerJobs(customerId);
+  dropErasureRequest(customerId);
   queryClient.removeQueries({ queryKey: ['customers'] });
 }

@@ -1,6 +1,7 @@
 import Inbox from 'lucide-react-native/icons/inbox';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
+import ErasureRequests from '@/components/inbox/ErasureRequests';
 import RequestRow from '@/components/inbox/RequestRow';
 import JobList from '@/components/job-list/JobList';
 import SearchButton from '@/components/navigation/SearchButton';
@@ -19,6 +20,7 @@ export default function InboxScreen() {
     <Screen scroll={false} title={t('common:tabs.inbox')} actions={<SearchButton />}>
       <JobList
         query={useInbox()}
+        header={<ErasureRequests />}
         renderJob={(job) => <RequestRow job={job} />}
         empty={
           <EmptyState

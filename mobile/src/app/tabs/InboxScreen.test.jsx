@@ -4,7 +4,7 @@ import { Linking, Platform, Share } from 'react-native';
 import { formatDay } from '@core/format';
 import { sendLive } from '@/services/live';
 import { usePreferences } from '@/stores/preferences';
-import { newOwner } from '../../../test/owner';
+import { newOwner, serverClient } from '../../../test/owner';
 import { goOffline, goOnline, press, renderApp } from '../../../test/render-app';
 import { dayAhead, sendRequest, storedJob, untilStored } from '../../../test/requests';
 
@@ -122,4 +122,36 @@ test('declining asks first, then offers the message', async () => {
   await press('Decline');
   await screen.findByText(/we can’t take this job on/);
   await untilStored(owner, request.id, { status: 'declined' });
+});
+
+describe('a customer who asks to be erased', () => {
+  const TITLE = /Dana Whitlock.* asks to be erased/;
+
+  async function openWithAsker() {
+    const owner = await newOwner();
+    const job = await owner.addJob();
+    await renderApp(owner, 'Inbox');
+    await waitFor(() => expect(sendLive({ type: 'beat' })).toBe(true));
+    await serverClient().post(`/privacy/erase?form=${owner.business.formSlug}`, job.customer);
+    await screen.findByText(TITLE);
+    return { owner, job };
+  }
+
+  test('shows in the Inbox and its badge, and is erased once the owner agrees', async () => {
+    const { owner } = await openWithAsker();
+    expect(screen.getByRole('tab', { name: /Inbox.*1/ })).toBeOnTheScreen();
+    await press('Erase this customer');
+    await screen.findByText(/Every job booked with \+1 202 555 0143/);
+    await press('Erase this customer');
+    await waitFor(() => expect(screen.queryByText(TITLE)).toBeNull());
+    expect((await owner.api.get('/jobs')).data.jobs).toEqual([]);
+  });
+
+  test('can be dismissed, which deletes nothing', async () => {
+    const { owner, job } = await openWithAsker();
+    await press('Dismiss');
+    await waitFor(() => expect(screen.queryByText(TITLE)).toBeNull());
+    expect((await owner.api.get('/erasure-requests')).data.customers).toEqual([]);
+    expect(await storedJob(owner, job.id)).toEqual(job);
+  });
 });

@@ -7,7 +7,12 @@ import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 const Divider = () => <View className="h-px bg-line" />;
 
 /** The jobs of a query, full height, with its loading, error and `empty` states. */
-export default function JobList({ query: { data: jobs, error, refetch }, renderJob, empty }) {
+export default function JobList({
+  query: { data: jobs, error, refetch },
+  renderJob,
+  header,
+  empty,
+}) {
   const refresh = usePullToRefresh(refetch);
   if (!jobs) return error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />;
   return (
@@ -16,6 +21,7 @@ export default function JobList({ query: { data: jobs, error, refetch }, renderJ
       keyExtractor={(job) => job.id}
       renderItem={({ item }) => renderJob(item)}
       ItemSeparatorComponent={Divider}
+      ListHeaderComponent={header}
       ListEmptyComponent={<View className="pt-16">{empty}</View>}
       ListFooterComponent={jobs.length > 0 ? Divider : null}
       keyboardShouldPersistTaps="handled"

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import TripBar from '@/components/trip/TripBar';
 import Text from '@/components/ui/Text';
+import { useErasureRequests } from '@/hooks/useErasure';
 import { useInbox } from '@/hooks/useJobs';
 import { colors } from '@/styles/theme';
 
@@ -52,7 +53,7 @@ function Tab({ icon: Icon, label, badge, selected, onPress }) {
 
 /** The dark tabs, with the trip under way above them. */
 export default function TabBar({ state, descriptors, navigation, insets }) {
-  const requestCount = useInbox().data?.length ?? 0;
+  const requestCount = (useInbox().data?.length ?? 0) + useErasureRequests().length;
 
   function open({ key, name }) {
     navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
