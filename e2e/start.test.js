@@ -152,7 +152,7 @@ test('a trip outlasts a reload and an outage, and Stop sharing ends the link', a
   await page.context().setOffline(true);
   await tap(page, 'Stop sharing');
   await page.getByRole('dialog').getByRole('button', { name: 'Stop sharing' }).click();
-  await page.getByText('Sharing stopped').waitFor();
+  await page.getByTestId('job-row').getByText('Sharing stopped').waitFor();
   expect(await activeTrip()).not.toBeNull();
 
   await page.context().setOffline(false);

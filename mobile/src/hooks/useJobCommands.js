@@ -7,6 +7,7 @@ import { isolate } from '@core/format';
 import { ask, confirm } from '@/services/dialog';
 import { act, reorderDay } from '@/services/jobs/job-writes';
 import { call } from '@/services/outreach';
+import { arrive } from '@/services/trip/arrive';
 import { openRoute } from '@/services/trip/route';
 import { useActiveTrip } from './useActiveTrip';
 import { useCustomerMessage } from './useCustomerMessage';
@@ -88,7 +89,7 @@ export function useJobCommands({ date, jobs, stops }, onReschedule) {
     reschedule: onReschedule,
     open: (job) => navigation.navigate('JobDetail', { jobId: job.id }),
     call: (job) => call(job.customer.phone),
-    arrive: (job) => act(job, 'arrive'),
+    arrive,
     complete: (job) => act(job, 'complete'),
     reorder: (ids) => reorderDay(date, ids),
     moveUp: (job) => move(job, -1),

@@ -5,6 +5,7 @@ import { act } from '@/services/jobs/job-writes';
 import { sendToCustomer } from '@/services/outreach';
 import { toast } from '@/services/toast';
 import { startTracking } from '@/services/tracking/tracker';
+import { arrive } from '@/services/trip/arrive';
 import { obtainAccess } from '@/services/trip/permission';
 import { stopSharing } from '@/services/trip/server';
 import { useTrip } from '@/stores/trip';
@@ -22,7 +23,7 @@ export function useTripActions(trip, job) {
 
   return {
     async arrive() {
-      if (await act(job, 'arrive')) leave();
+      if (await arrive(job)) leave();
     },
 
     async cancelTrip() {

@@ -12,6 +12,7 @@ import Button from '@/components/ui/Button';
 import { useJobActions } from '@/hooks/useJobActions';
 import { useStartTrip } from '@/hooks/useStartTrip';
 import { act } from '@/services/jobs/job-writes';
+import { arrive } from '@/services/trip/arrive';
 import { openRoute } from '@/services/trip/route';
 
 /** The pinned buttons: the transition table's main action, and the one that goes with it. */
@@ -42,7 +43,7 @@ export default function NextSteps({ job, onSchedule }) {
     arrive: {
       label: t('status:action.arrive'),
       icon: Flag,
-      onPress: () => act(job, 'arrive'),
+      onPress: () => arrive(job),
       beside: route,
     },
     complete: {

@@ -21,7 +21,7 @@ export default function TripSheet({ trip, job, actions, onLayout }) {
   return (
     <View
       onLayout={onLayout}
-      className="absolute inset-x-0 bottom-0 max-h-[64%] rounded-t-2xl border border-b-0 border-line bg-white"
+      className="absolute inset-x-0 bottom-0 max-h-[56%] rounded-t-2xl border border-b-0 border-line bg-white"
     >
       <View className="flex-row items-center gap-1 pb-2 pe-1 ps-4 pt-3">
         <EtaHeadline />
@@ -45,8 +45,6 @@ export default function TripSheet({ trip, job, actions, onLayout }) {
             <Text weight="medium">{[job.unit, shortAddress(job)].filter(Boolean).join(', ')}</Text>
             {job.accessNotes ? <Text variant="detail">{job.accessNotes}</Text> : null}
           </View>
-          <LinkChip trip={trip} />
-          <ResendButtons url={trip.url} onSend={actions.sendLink} />
           <View className="flex-row flex-wrap gap-2">
             <Button
               size="small"
@@ -63,6 +61,8 @@ export default function TripSheet({ trip, job, actions, onLayout }) {
               onPress={actions.cancelTrip}
             />
           </View>
+          <LinkChip trip={trip} />
+          <ResendButtons url={trip.url} onSend={actions.sendLink} />
           <StandingNotices trip={trip} />
         </View>
       </ScrollView>

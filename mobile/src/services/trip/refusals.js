@@ -1,4 +1,5 @@
 // What the owner is offered when Start cannot go through.
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -17,24 +18,19 @@ export const confirmEndingOther = () =>
     confirmLabel: i18n.t('trip:other.confirm'),
   });
 
-export async function offerUpgrade() {
-  const isWanted = await confirm({
-    icon: Sparkles,
-    title: i18n.t('errors:code.plan_limit'),
-    body: i18n.t('trip:plan.body'),
-    confirmLabel: i18n.t('trip:plan.upgrade'),
+export const confirmMovingToToday = (day) =>
+  confirm({
+    icon: CalendarDays,
+    title: i18n.t('trip:otherDay.title', { day }),
+    confirmLabel: i18n.t('trip:otherDay.confirm'),
   });
-  if (isWanted) navigationRef.navigate('Plan');
-}
 
-/** Resolves to true if the owner wants another try. A text needs no data, so it may still get through. */
-export async function offerWithoutSignal(job, onMyWay) {
+/** With no trip the owner can still set off, and send a plain text. True if they pick `remedy` instead. */
+async function offerSettingOff(job, onMyWay, { remedy, ...dialog }) {
   const answer = await ask({
-    icon: CloudOff,
-    title: i18n.t('trip:noSignal.title'),
-    body: i18n.t('trip:noSignal.body'),
+    ...dialog,
     actions: [
-      { label: i18n.t('common:retry'), value: 'retry' },
+      { label: remedy, value: 'remedy' },
       { label: i18n.t('trip:noSignal.text'), value: 'text', variant: 'secondary' },
       { label: i18n.t('status:action.route'), value: 'route', variant: 'secondary' },
       { label: i18n.t('common:close'), variant: 'ghost' },
@@ -42,8 +38,27 @@ export async function offerWithoutSignal(job, onMyWay) {
   });
   if (answer === 'text') await sendText(job.customer.phone, onMyWay);
   if (answer === 'route') await openRoute(job);
-  return answer === 'retry';
+  return answer === 'remedy';
 }
+
+export async function offerUpgrade(job, onMyWay) {
+  const isWanted = await offerSettingOff(job, onMyWay, {
+    icon: Sparkles,
+    title: i18n.t('errors:code.plan_limit'),
+    body: i18n.t('trip:plan.body'),
+    remedy: i18n.t('trip:plan.upgrade'),
+  });
+  if (isWanted) navigationRef.navigate('Plan');
+}
+
+/** Resolves to true if the owner wants another try. */
+export const offerWithoutSignal = (job, onMyWay) =>
+  offerSettingOff(job, onMyWay, {
+    icon: CloudOff,
+    title: i18n.t('trip:noSignal.title'),
+    body: i18n.t('trip:noSignal.body'),
+    remedy: i18n.t('common:retry'),
+  });
 
 export const confirmRetryingTracking = () =>
   confirm({

@@ -1,5 +1,6 @@
 import { restoreTrip, useTrip, useTripActivity } from '@/stores/trip';
 import { i18n } from '../i18n';
+import { editJob } from '../jobs/job-writes';
 import { refreshJobs, sendWaitingWrites, showServerAction } from '../jobs/sync';
 import { log } from '../log';
 import { navigationRef } from '../navigation';
@@ -11,6 +12,7 @@ import { obtainAccess } from './permission';
 import { askAboutPin, isPinExact, isPlaced } from './pin';
 import {
   confirmEndingOther,
+  confirmMovingToToday,
   confirmRetryingTracking,
   offerUpgrade,
   offerWithoutSignal,
@@ -28,6 +30,14 @@ async function settlePin(job) {
     alternatives: isPlaced(job) ? [{ label: i18n.t('trip:limit.proceed'), value: job }] : [],
   });
   return pinned ?? choice ?? null;
+}
+
+/** Another day's job would be driven to without ever showing on Today. False if the owner backs out. */
+async function settleDay(job, { today, format }) {
+  if (job.status !== 'scheduled' || job.scheduledDate === today) return true;
+  const isWanted = await confirmMovingToToday(format.day(job.scheduledDate, 'long'));
+  const { windowStart, windowEnd } = job;
+  return isWanted && editJob(job, { scheduledDate: today, windowStart, windowEnd });
 }
 
 /** The new trip, or null once the owner has been told why there is none. */
@@ -53,7 +63,7 @@ async function obtainTrip(job, messages, endOther = false) {
       return (await confirmEndingOther()) ? obtainTrip(job, messages, true) : null;
     }
     if (errorCode(error) !== 'plan_limit') throw error;
-    await offerUpgrade();
+    await offerUpgrade(job, messages.messageFor('onMyWay', job));
     return null;
   }
 }
@@ -80,12 +90,12 @@ async function handOverLink(job, { url, delivery }, messages) {
   messages.sendMessage('trackingLink', job, { url });
 }
 
-async function runStart(tapped, messages) {
+async function runStart(tapped, { messages, ...calendar }) {
   await restoreTrip();
   if (useTrip.getState().trip?.jobId === tapped.id) return navigationRef.navigate('LiveTrip');
   if (!(await obtainAccess())) return;
   const job = await settlePin(tapped);
-  const trip = job && (await obtainTrip(job, messages));
+  const trip = job && (await settleDay(job, calendar)) && (await obtainTrip(job, messages));
   if (!trip) return;
   showServerAction(job.id, 'start');
   // Android refuses to start tracking once the share sheet has put the app behind.
@@ -93,12 +103,12 @@ async function runStart(tapped, messages) {
   await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
 }
 
-/** Everything behind the Start button. `messages` comes from `useCustomerMessage`. */
-export async function startTrip(job, messages) {
+/** Everything behind the Start button. `context` comes from `useStartTrip`. */
+export async function startTrip(job, context) {
   if (useTripActivity.getState().startingJobId) return;
   useTripActivity.setState({ startingJobId: job.id });
   try {
-    await runStart(job, messages);
+    await runStart(job, context);
   } catch (error) {
     log.warn('Start failed', errorCode(error) ?? error.message);
     toast.error(i18n.t('trip:notStarted'), errorMessage(error));

@@ -18,6 +18,7 @@ import {
   setPermissions,
 } from '../../../test/phone-position';
 import { goOffline, goOnline, press, renderApp } from '../../../test/render-app';
+import { dayAhead, storedJob } from '../../../test/requests';
 import { api } from '../api';
 import { act as actOnJob, editJob, saveJob } from '../jobs/job-writes';
 import { navigationRef } from '../navigation';
@@ -255,4 +256,39 @@ describe('with no exact pin', () => {
     const { searchParams } = new URL(Linking.openURL.mock.calls[0][0]);
     expect(searchParams.get('destination')).toBe(TYPED.addressText);
   });
+});
+
+test("Start on another day's job asks first, and brings it to today", async () => {
+  owner = await newOwner();
+  job = await owner.addJob({ scheduledDate: dayAhead(owner, 3) });
+  await renderApp(owner, 'JobDetail', { jobId: job.id });
+  await pressStart();
+  await press('Cancel');
+  expect(await activeTripOf(owner)).toBeNull();
+
+  await pressStart();
+  await press('Move to today and start');
+  await linkIsShared();
+  expect(await storedJob(owner, job.id)).toMatchObject({
+    status: 'en_route',
+    scheduledDate: dayAhead(owner, 0),
+    windowStart: '09:00',
+  });
+});
+
+test('Arrived asks first while the van is far from the door', async () => {
+  await openJob();
+  await pressStart();
+  await linkIsShared();
+  await reportPosition(northOf(job, -1200));
+  await screen.findAllByText(/^\d+ min$/);
+  await waitFor(() => expect(useTripActivity.getState().startingJobId).toBeNull());
+
+  await press('Arrived');
+  await press('Keep going');
+  expect(await isTracking()).toBe(true);
+  await press('Arrived');
+  await screen.findByText(/some way off/);
+  await press('Arrived');
+  await waitFor(async () => expect(await statusOf(job)).toBe('arrived'));
 });
