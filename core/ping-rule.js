@@ -6,6 +6,7 @@ import { metresBetween } from './distance.js';
 export const PING_EVERY_MS = 10 * SECOND;
 export const PING_EVERY_METRES = 50;
 export const LONGEST_REPEAT_MS = 5 * MINUTE;
+const REMEMBERED_AFTER_MS = 30 * SECOND;
 const STANDING_MPS = 1;
 
 /** Fixes are `{lat, lng, at}`. A clock that was set back makes a ping due, rather than late. */
@@ -16,6 +17,9 @@ export function isPingDue(lastPing, fix) {
     metresBetween(lastPing, fix) >= PING_EVERY_METRES
   );
 }
+
+/** A phone may open a trip with the fix that it remembers from before, wherever that was. */
+export const isRemembered = (firstFix, startedAt) => startedAt - firstFix.at > REMEMBERED_AFTER_MS;
 
 /**
  * The fix to report when a silent phone is asked where it is, or null if `answer` proves nothing.

@@ -13,6 +13,7 @@ import { Linking, Share } from 'react-native';
 import { MINUTE } from '@core/calendar-days';
 import { useActiveTrip } from '@/hooks/useActiveTrip';
 import { useTripProgress } from '@/hooks/useTripProgress';
+import { useTrip } from '@/stores/trip';
 import { newOwner, serverClient, someAddress } from '../../test/owner';
 import {
   activeTripOf,
@@ -97,6 +98,8 @@ test('an arrival that the server notices ends the tracking and says so', async (
 test('field case 6: the owner is told that sharing paused, and can restart it', async () => {
   await setOff();
   const place = await someAddress(40);
+  // The trip began 17 minutes ago, and its last fix a minute later.
+  await act(async () => useTrip.setState({ lastSharedAt: Date.now() - 17 * MINUTE }));
   await runTask(locationAt(place, { speed: 12 }, Date.now() - 16 * MINUTE));
 
   expect(await screen.findByRole('heading', { name: 'Sharing has paused' })).toBeOnTheScreen();

@@ -1,5 +1,5 @@
 // Turns the phone's positions into pings for as long as the store says `isSharing`.
-import { PING_EVERY_MS, confirmedFix, isPingDue } from '@core/ping-rule';
+import { PING_EVERY_MS, confirmedFix, isPingDue, isRemembered } from '@core/ping-rule';
 import { useSession } from '@/stores/session';
 import { NO_TRIP, closeTripIfExpired, restoreTrip, useTrip } from '@/stores/trip';
 import { log } from '../log';
@@ -113,8 +113,11 @@ export async function resumeTracking() {
 export async function takeLocations(locations) {
   await restoreTrip();
   if (!isStillSharing()) return stopTracking();
+  const { ownPosition, lastSharedAt } = useTrip.getState();
+  const isFirst = !newestFix && !ownPosition;
   newestFix = toFix(locations.at(-1));
-  if (isPingDue(lastPing, newestFix)) await ping(newestFix);
+  const isFromBefore = isFirst && isRemembered(newestFix, lastSharedAt);
+  if (!isFromBefore && isPingDue(lastPing, newestFix)) await ping(newestFix);
   await switching;
 }
 

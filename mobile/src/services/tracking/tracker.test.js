@@ -95,7 +95,8 @@ test('in the background it pings by HTTP, after 10 s or 50 m', async () => {
 });
 
 test('a batch is one ping, with unknown values as null and the time of sending', async () => {
-  const takenAt = Date.now() - 40 * SECOND;
+  const takenAt = Date.now();
+  sleep(40 * SECOND);
   await runTask(
     locationAt(northOf(start, 500), {}, takenAt - MINUTE),
     locationAt(start, { speed: -1, accuracy: 0 }, takenAt),
@@ -236,4 +237,11 @@ describe('tracking stops', () => {
     const { state } = JSON.parse(await AsyncStorage.getItem('trip'));
     expect(state).toMatchObject({ trip: null, waitingPing: null, ownPosition: null });
   });
+});
+
+test('a fix that the phone remembers from before Start is never shown', async () => {
+  await runTask(locationAt(northOf(job, 5000), {}, Date.now() - HOUR));
+  expect(pings).toEqual([]);
+  await reportPosition(start);
+  expect(await shownPosition()).toMatchObject(start);
 });
