@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { searchTextOf } from '#core/search.js';
 import { pageAfter } from '../../db/pages.js';
-import { matchesSearch, searchTextOf } from '../../db/search.js';
+import { matchesSearch } from '../../db/search.js';
 import { usualFirst } from '../jobs/store.js';
 
 const SEARCH_LIMIT = 10;

@@ -1,4 +1,4 @@
-import { searchTextOf } from '../../db/search.js';
+import { jobSearchText } from '#core/search.js';
 
 const toPhoto = ({ id, width, height }) => ({
   id,
@@ -47,14 +47,7 @@ export const toRow = ({ customer, photos, ...job }) => ({
   approximate: Number(job.approximate),
   preferredDays: JSON.stringify(job.preferredDays),
   history: JSON.stringify(job.history),
-  searchText: searchTextOf(
-    customer.phone,
-    customer.name,
-    job.unit,
-    job.addressText,
-    job.request,
-    job.notes,
-  ),
+  searchText: jobSearchText({ customer, ...job }),
   createdAt: Date.parse(job.createdAt),
   updatedAt: Date.parse(job.updatedAt),
 });

@@ -2,7 +2,7 @@
 import { toMinutes } from '@core/calendar-days';
 import { DAY_STATUSES } from '@core/job-status';
 import { compareJobs } from '@core/job-writes';
-import { foldForSearch } from '@core/text';
+import { jobSearchText, wordsToFind } from '@core/search';
 import { isOnDay } from '../outbox/writes';
 import { isUnfinished } from './reads';
 
@@ -19,13 +19,8 @@ export const customerList = (jobs, customerId) =>
   where(jobs, (job) => job.customerId === customerId).sort(newestFirst);
 
 function matches(job, typed) {
-  const { customer, addressText, request, notes } = job;
-  const text = foldForSearch(
-    [customer.name, customer.phone, addressText, request, notes].join(' '),
-  );
-  return foldForSearch(typed)
-    .split(/\s+/)
-    .every((word) => text.includes(word));
+  const text = jobSearchText(job);
+  return wordsToFind(typed).every((word) => text.includes(word));
 }
 
 /** The server's matches and jobs that it has yet to hear of; without its answer, all that match. */
