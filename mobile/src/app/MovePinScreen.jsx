@@ -32,7 +32,8 @@ function NearbyAddressSheet({ text, onPick, onClose }) {
 function PinEditor({ job, onSaved }) {
   const { t } = useTranslation();
   const [pin, setPin] = useState(job.lat === null ? null : { lat: job.lat, lng: job.lng });
-  const [isSearching, setSearching] = useState(false);
+  // An address typed with no signal is usually on the map as it stands.
+  const [isSearching, setSearching] = useState(job.lat === null);
   const [isSaving, setSaving] = useState(false);
   const movePin = ({ lat, lng }) => setPin({ lat, lng });
 

@@ -113,15 +113,20 @@ export function useCustomerJobs(customerId) {
   return toResult(useShown(select), query);
 }
 
-/** Counts the stored jobs until the server has answered for this range. */
+/** Counts the stored jobs until the server has answered, and offline, where they are the newer. */
 export function useCalendarDays(from, to) {
   const query = useQuery(calendarQuery({ from, to }));
   const known = useStore(engine.known.store, (state) => state.jobs);
   const { jobs, hasAgenda } = useStore(engine.shown);
+  const offline = useConnection((connection) => connection.offline);
+  const today = useToday();
   const { data: days } = query;
   const data = useMemo(() => {
-    if (days) return lists.shiftLoads(days, { from, to }, known, jobs);
-    return hasAgenda ? lists.shiftLoads([], { from, to }, {}, jobs) : undefined;
-  }, [days, from, to, known, jobs, hasAgenda]);
+    const answered = days && lists.shiftLoads(days, { from, to }, known, jobs);
+    if (!hasAgenda || (answered && !offline)) return answered;
+    const stored = lists.shiftLoads([], { from, to }, {}, jobs);
+    const isPast = ({ date }) => date < today;
+    return [...(answered ?? stored).filter(isPast), ...stored.filter((day) => !isPast(day))];
+  }, [days, from, to, known, jobs, hasAgenda, offline, today]);
   return toResult(data, query);
 }

@@ -22,6 +22,11 @@ html .toast-layer * {
   pointer-events: none !important;
 }
 
+/* A field that takes the focus brings its error into view too. */
+:where(html) :is(input, textarea) {
+  scroll-margin-bottom: 64px;
+}
+
 :where(html) :focus-visible {
   outline: 2px solid theme('colors.link');
   outline-offset: 1px;

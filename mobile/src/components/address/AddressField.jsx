@@ -51,7 +51,6 @@ export default function AddressField({ value, onChange, hint, allowTyped = false
       />
       {isSearching && isTyped && text.trim().length >= SEARCH_FROM_LENGTH && (
         <View onLayout={() => scrollToTop(box.current)}>
-          {' '}
           <AddressSuggestions
             text={text.trim()}
             onPick={pick}

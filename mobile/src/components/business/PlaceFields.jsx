@@ -41,17 +41,6 @@ export default function PlaceFields({ control }) {
   const { data: choices, error, refetch } = useChoices();
   return (
     <>
-      <HomeAreaField control={control} />
-      <FormField
-        control={control}
-        name="phone"
-        label={t('business:phone')}
-        hint={t('business:phoneHint')}
-        placeholder={t('common:optional')}
-        inputMode="tel"
-        autoComplete="tel"
-        dir="ltr"
-      />
       {error && !choices ? (
         <Notice tone="danger" action={{ label: t('common:retry'), onPress: () => refetch() }}>
           {errorMessage(error)}
@@ -62,6 +51,17 @@ export default function PlaceFields({ control }) {
         name="country"
         label={t('business:country')}
         options={choices?.countries}
+      />
+      <HomeAreaField control={control} />
+      <FormField
+        control={control}
+        name="phone"
+        label={t('business:phone')}
+        hint={t('business:phoneHint')}
+        placeholder={t('common:optional')}
+        inputMode="tel"
+        autoComplete="tel"
+        dir="ltr"
       />
       <FormOptionField
         control={control}

@@ -11,13 +11,18 @@ export default function SlotWarning({ job, slot }) {
   const clock = useBusinessClock();
   const { dayJobs, isUnchecked } = useFreeWindows(job, slot.scheduledDate);
   const overlaps = overlappingJobs(dayJobs, { id: job.id, ...slot });
-  const line = ({ customer, windowStart, windowEnd }) =>
-    `${format.window(windowStart, windowEnd)} · ${customer.name}`;
 
   if (overlaps.length > 0) {
+    // Pinned above Confirm, it has room for one. The day's jobs are all listed above it.
+    const [{ customer, windowStart, windowEnd }, ...more] = overlaps;
+    const parts = [
+      format.window(windowStart, windowEnd),
+      customer.name,
+      more.length && `+${more.length}`,
+    ];
     return (
       <Notice tone="warning" title={t('jobs:schedule.overlap')}>
-        {overlaps.map(line).join('\n')}
+        {parts.filter(Boolean).join(' · ')}
       </Notice>
     );
   }

@@ -56,7 +56,7 @@ export default function WindowChoices({ job, slot, onChange }) {
               <Text variant="detail" tone="ink" weight="medium">
                 {format.window(other.windowStart, other.windowEnd)}
               </Text>
-              <Text variant="detail" numberOfLines={1} className="shrink">
+              <Text variant="detail" numberOfLines={1} className="flex-1">
                 {other.customer.name}
               </Text>
             </View>
