@@ -65,6 +65,11 @@ h2 {
   border-color: var(--danger);
   box-shadow: 0 0 0 1px var(--danger);
 }
+/* Groups of Arabic digits would otherwise run right to left. */
+input[type='tel'],
+bdi[dir='ltr'] {
+  unicode-bidi: isolate-override;
+}
 [dir='rtl'] input[dir='ltr'] {
   text-align: right;
 }

@@ -174,6 +174,15 @@ h2 {
   width: auto;
 }
 
+/* On a small phone only its icon fits beside the minutes. */
+@media (max-width: 359px) {
+  [data-phase='counting'] .call {
+    gap: 0;
+    padding-inline: 14px;
+    font-size: 0;
+  }
+}
+
 :is([data-phase='arrived'], [data-phase='ended']) .summary {
   display: grid;
   padding-block: 16px;
