@@ -27,12 +27,14 @@ export async function offerRestartIfNeeded() {
 }
 
 export async function chooseLanguage(language) {
+  const before = usePreferences.getState().language;
+  await usePreferences.setState({ language });
   try {
     await speak(language);
   } catch {
     // The web build downloads a language when it is first chosen.
+    await usePreferences.setState({ language: before });
     return toast.error(i18n.t('common:unreachable'));
   }
-  await usePreferences.setState({ language });
   await offerRestartIfNeeded();
 }
