@@ -7,7 +7,7 @@ import { decodeShape, encodeShape, findRoads } from './roads.js';
 // A step's time depends on the bends and the junction at its ends, so its neighbours are looked up too.
 const NEIGHBOURS = 2;
 
-/** Names a step of a path by its two ends. A small integer is much the quickest key of a Map. */
+/** Hashes a step's two ends to a small integer, a Map's quickest key. A rare clash mistimes one step. */
 function keyOf(from, to) {
   let key = 0;
   for (const degrees of [from.lat, from.lng, to.lat, to.lng])
