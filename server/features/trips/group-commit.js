@@ -6,6 +6,8 @@ const GATHER_MS = SECOND;
 const URGENT_GATHER_MS = 5;
 /** Once several trips share a commit, waiting longer saves most of the syncs. */
 const BUSY_GATHER_MS = 200;
+/** A commit's acknowledgements go out in one go, and other pings wait behind them. */
+const FULL_BATCH_TRIPS = 300;
 const RETRY_MS = SECOND;
 /** While the database is down, each trip keeps only this many unsaved fixes. */
 const MAX_WAITING_FIXES = 30;
@@ -78,6 +80,7 @@ export function createGroupCommit({ db, log }) {
   function save(trip, fixes = [], { isUrgent } = {}) {
     add(trip.id, trip.progress, fixes);
     flushWithin(isUrgent ? urgentGatherMs : GATHER_MS);
+    if (batch.trips.size === FULL_BATCH_TRIPS) flushWithin(0);
     return batch.stored;
   }
 
