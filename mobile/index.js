@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import './src/styles/global.css';
+import '@/utils/time-zone-setup';
 import '@/utils/zod-setup';
 // The system may wake the app for a position without mounting anything.
 import '@/services/tracking/task';

@@ -16,6 +16,7 @@ export const customersQuery = (q) => ({
 export const erasureRequestsQuery = {
   queryKey: ['jobs', 'erasure requests'],
   queryFn: async () => [...(await api.get('/erasure-requests')).data.customers],
+  meta: { persist: false },
 };
 
 const dropErasureRequest = (customerId) =>

@@ -1,11 +1,12 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { JOB_LIMITS } from '@core/job-limits';
 import Button from '@/components/ui/Button';
 import FormField from '@/components/ui/FormField';
 import Notice from '@/components/ui/Notice';
 import Screen from '@/components/ui/Screen';
+import ScrollingContent from '@/components/ui/ScrollingContent';
 import { useJobForm } from '@/hooks/useJobForm';
 import { NO_SLOT } from '@/utils/job-form-values';
 import CustomerFields from './CustomerFields';
@@ -35,7 +36,7 @@ export default function JobForm({ start, editedJob, refused }) {
         />
       }
     >
-      <ScrollView ref={content} keyboardShouldPersistTaps="handled">
+      <ScrollingContent ref={content}>
         <View className="gap-4 p-4">
           {refused && (
             <Notice tone="danger" title={t('common:notSaved')}>
@@ -57,7 +58,7 @@ export default function JobForm({ start, editedJob, refused }) {
             mayWait={!wasBooked}
           />
         </View>
-      </ScrollView>
+      </ScrollingContent>
     </Screen>
   );
 }

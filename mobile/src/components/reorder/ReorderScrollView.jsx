@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
@@ -32,7 +32,8 @@ export default function ReorderScrollView({ ref, children, ...props }) {
   const [drag] = useState(() => createDrag(fingerY));
   const viewport = useRef(null);
   const scroller = useRef(null);
-  useEffect(() => drag.attach({ viewport, scroller }), [drag]);
+  // A row's first layout event can come before an ordinary effect has run.
+  useLayoutEffect(() => drag.attach({ viewport, scroller }), [drag]);
   useImperativeHandle(ref, () => scroller.current, []);
 
   return (

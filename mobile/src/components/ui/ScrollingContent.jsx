@@ -1,4 +1,4 @@
-import { createContext, useCallback, useRef } from 'react';
+import { createContext, useCallback, useImperativeHandle, useRef } from 'react';
 import { RefreshControl, ScrollView, View } from 'react-native';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 
@@ -7,10 +7,11 @@ const MARGIN = 8;
 /** Holds a function that scrolls a view of the content to the top of the screen. */
 export const ScrollToTop = createContext(() => {});
 
-export default function ScrollingContent({ onRefresh, children }) {
+export default function ScrollingContent({ ref, onRefresh, children }) {
   const refresh = usePullToRefresh(onRefresh);
   const scroller = useRef(null);
   const content = useRef(null);
+  useImperativeHandle(ref, () => scroller.current, []);
 
   const scrollToTop = useCallback((view) => {
     view?.measureLayout(content.current, (x, y) =>
