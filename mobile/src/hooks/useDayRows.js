@@ -1,5 +1,6 @@
 import { startTransition, useEffect, useMemo, useState } from 'react';
 import { isOpen } from '@core/job-status';
+import { useTrip } from '@/stores/trip';
 
 // More finished jobs than this would push the next one's buttons off a small screen.
 const MOST_FINISHED_SHOWN = 2;
@@ -19,7 +20,11 @@ const roundLate = (minutes) =>
 
 const withStatus = (jobs, status) => jobs.find((job) => job.status === status);
 
-const underWayOf = (jobs) => withStatus(jobs, 'en_route') ?? withStatus(jobs, 'arrived');
+/** A job whose sharing was stopped is still on the way, but gives place to the trip's. */
+const underWayOf = (jobs, tripJobId) =>
+  jobs.find((job) => job.id === tripJobId && job.status === 'en_route') ??
+  withStatus(jobs, 'en_route') ??
+  withStatus(jobs, 'arrived');
 
 function useGrowingLimit(atFirst, total) {
   const [limit, setLimit] = useState(atFirst);
@@ -35,8 +40,9 @@ function useGrowingLimit(atFirst, total) {
 
 /** The rows of Today's list. `foldable` counts the finished jobs that lead it, if they are many. */
 export function useDayRows({ jobs, stops, startingJobId, isUnfolded }) {
+  const tripJobId = useTrip((state) => state.trip?.jobId);
   // Today opens on the job under way, wherever in the list it is.
-  const [openedOn] = useState(() => underWayOf(jobs));
+  const [openedOn] = useState(() => underWayOf(jobs, tripJobId));
   const openBefore = jobs.filter((job) => isOpen(job.status)).indexOf(openedOn);
   const limit = useGrowingLimit(FIRST_ROWS + Math.max(0, openBefore), jobs.length);
 
@@ -44,7 +50,7 @@ export function useDayRows({ jobs, stops, startingJobId, isUnfolded }) {
     const firstOpen = jobs.findIndex((job) => isOpen(job.status));
     const finished = firstOpen < 0 ? jobs.length : firstOpen;
     const foldable = finished > MOST_FINISHED_SHOWN ? finished : 0;
-    const next = underWayOf(jobs) ?? withStatus(jobs, 'scheduled');
+    const next = underWayOf(jobs, tripJobId) ?? withStatus(jobs, 'scheduled');
     const start = isUnfolded ? 0 : foldable;
     const rows = jobs.slice(start, start + limit).map((job) => {
       const { driveSeconds = null, lateMinutes = 0 } = (isOpen(job.status) && stops[job.id]) || {};
@@ -60,5 +66,5 @@ export function useDayRows({ jobs, stops, startingJobId, isUnfolded }) {
       };
     });
     return { rows, foldable };
-  }, [jobs, stops, startingJobId, isUnfolded, limit, openedOn]);
+  }, [jobs, stops, startingJobId, isUnfolded, limit, openedOn, tripJobId]);
 }

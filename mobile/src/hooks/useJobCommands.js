@@ -66,6 +66,7 @@ export function useJobCommands({ date, jobs, stops }, onReschedule) {
       ['late', t('today:late.action'), job.status !== 'arrived'],
       ['arriveWithoutTrip', t('today:here.action'), job.status === 'scheduled'],
       ['start', t('today:shareAgain'), job.status === 'en_route' && trip?.jobId !== job.id],
+      ['cancelTrip', t('trip:cancel'), job.status === 'en_route'],
       ['call', t('common:call'), true],
       ['reschedule', t('jobs:schedule.move'), job.status === 'scheduled'],
       ['moveUp', t('today:moveUp'), place > 0],

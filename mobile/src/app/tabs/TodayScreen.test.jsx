@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Share } from 'react-native';
@@ -175,4 +176,22 @@ test.each([
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   expect(JSON.stringify(stored)).not.toMatch(/Burst pipe|Kitchen tap/);
   expect(waitingWrites()).toBe(0);
+});
+
+test('a job whose sharing was stopped gives place to the live one, and its trip can be cancelled', async () => {
+  const stopped = await book('Ana', { accessNotes: 'Red door' });
+  const live = await book('Ben', { accessNotes: 'Side gate' });
+  const { data: trip } = await owner.api.put(`/trips/${randomUUID()}`, { jobId: stopped.id });
+  await owner.api.post(`/trips/${trip.id}/end`, { reason: 'stopped' });
+  await owner.api.put(`/trips/${randomUUID()}`, { jobId: live.id });
+  await renderApp(owner);
+  await screen.findByText('Side gate');
+  expect(screen.queryByText('Red door')).toBeNull();
+
+  fireEvent.press(screen.getAllByRole('button', { name: 'More' })[0]);
+  await screen.findByRole('button', { name: 'Move down' });
+  await press('Cancel trip');
+  await screen.findByText(/Cancel the trip to/);
+  await press('Cancel trip');
+  await expectOnServer(stopped, { status: 'scheduled' });
 });
