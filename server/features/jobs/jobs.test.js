@@ -128,6 +128,6 @@ test('one phone is one customer, who goes with their last job', async () => {
   const owner = await server.newOwner();
   const jobs = [await owner.addJob(), await owner.addJob()];
   expect(jobs[1].customerId).toBe(jobs[0].customerId);
-  for (const job of jobs) expect((await owner.delete(`/jobs/${job.id}`)).status).toBe(204);
+  for (const job of jobs) expect(ok(await owner.delete(`/jobs/${job.id}`)).id).toBe(job.id);
   expect(ok(await owner.get('/customers')).customers).toEqual([]);
 });

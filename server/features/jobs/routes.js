@@ -88,11 +88,16 @@ export async function ownerRoutes(app, { services: { jobs, agenda } }) {
 
   app.delete(
     '/jobs/:id',
-    { schema: { summary: 'Delete a job', params: idParams, headers, response: NO_CONTENT } },
-    async (request, reply) => {
-      await jobs.remove(writerOf(request), request.params.id);
-      return reply.code(204).send();
+    {
+      schema: {
+        summary: 'Delete a job. Gives it, or nothing on a repeat',
+        params: idParams,
+        headers,
+        response: { 200: jobResponse, ...NO_CONTENT },
+      },
     },
+    async (request, reply) =>
+      (await jobs.remove(writerOf(request), request.params.id)) ?? reply.code(204).send(),
   );
 
   app.put(

@@ -34,8 +34,9 @@ export function createJobsService({ db, clock, adapters, services }) {
       orNotFound(await lockBusiness(trx, business.id));
       const claim = { businessId: business.id, id: writeId, appliedAt: clock.now() };
       if (writeId && !(await store.claimWrite(trx, claim))) return;
-      await work(trx, afterCommit);
+      const result = await work(trx, afterCommit);
       afterCommit(() => announce(business.id));
+      return result;
     });
 
   function customerIdOf(trx, before, job) {
@@ -132,9 +133,11 @@ export function createJobsService({ db, clock, adapters, services }) {
   }
 
   const remove = (writer, id) =>
-    write(writer, async (trx, afterCommit) =>
-      erase(trx, afterCommit, orNotFound(await store.findJob(trx, writer.business.id, id))),
-    );
+    write(writer, async (trx, afterCommit) => {
+      const job = orNotFound(await store.findJob(trx, writer.business.id, id));
+      await erase(trx, afterCommit, job);
+      return job;
+    });
 
   const reorder = (writer, date, jobIds) =>
     write(writer, async (trx) => {

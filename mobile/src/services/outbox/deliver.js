@@ -5,7 +5,7 @@ const WORTH_REPEATING = [401, 408, 429];
 
 // A Wi-Fi sign-in page answers 200 too, so only an answer of the right shape counts.
 function jobsIn({ status, data }, write) {
-  if (write.kind === 'delete') return status === 204 ? [] : undefined;
+  if (write.kind === 'delete') return status === 204 || data?.id === write.jobId ? [] : undefined;
   if (write.kind === 'reorder') return data?.jobs;
   return data?.id === write.jobId ? [data] : undefined;
 }
