@@ -116,3 +116,17 @@ test('an owner deletes their account on the public page, with a code', async () 
   ).toContain('are deleted');
   expect((await owner.get('/me')).status).toBe(401);
 });
+
+test('someone who wrote by WhatsApp and never booked is forgotten on asking', async () => {
+  const owner = await server.newOwner();
+  await (await connectWhatsApp(server, graph, owner)).write({ from: '442079460077' });
+  const contacts = () =>
+    server.db
+      .selectFrom('whatsappContacts')
+      .select('id')
+      .where('waId', '=', '442079460077')
+      .execute();
+  expect(await contacts()).toHaveLength(1);
+  await postForm(`/privacy/erase?form=${owner.business.formSlug}`, { phone: '020 7946 0077' });
+  expect(await contacts()).toEqual([]);
+});

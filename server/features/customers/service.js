@@ -1,5 +1,6 @@
 import { HOUR } from '#core/calendar-days.js';
 import { formatPhone } from '#core/phone.js';
+import { spellingsOf } from '#core/whatsapp.js';
 import { createBackground } from '../../background.js';
 import { scrubDeleted } from '../../db/scrub.js';
 import { orNotFound } from '../../errors.js';
@@ -34,8 +35,10 @@ export function createCustomersService({ db, clock, adapters, log, services }) {
   }
 
   async function tellOwnerOfErasure(business, phone) {
-    const customer = await store.findCustomerByPhone(db, business.id, [phone]);
-    if (!customer || customer.erasureAskedAt) return;
+    const customer = await store.findCustomerByPhone(db, business.id, spellingsOf(phone));
+    // Of someone who only ever wrote by WhatsApp there is just the number, and nothing to decide.
+    if (!customer) return services.whatsapp.forget(db, business.id, phone);
+    if (customer.erasureAskedAt) return;
     await store.setErasureAskedAt(db, customer.id, clock.now());
     services.jobs.announce(business.id);
     const t = translator(business.language);
