@@ -25,7 +25,7 @@ function requestEmail(business, job, links) {
     ],
     [job.request],
     [t('email:request.days', { days })],
-    [t('email:request.open'), links.to('/app/')],
+    [t('email:request.open'), links.to('/app/inbox')],
   ];
   return {
     subject: t('email:request.subject', { name: job.customer.name }),

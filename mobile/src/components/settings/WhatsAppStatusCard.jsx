@@ -9,6 +9,9 @@ import Text from '@/components/ui/Text';
 
 function LinkNotice({ link: { status, lastError, templateStatus } }) {
   const { t } = useTranslation();
+  if (status === 'error' && lastError === 'unreachable') {
+    return <Notice tone="danger">{t('errors:code.whatsapp_unreachable')}</Notice>;
+  }
   if (status === 'error') {
     return <Notice tone="danger">{t('settings:whatsapp.errorBody', { reason: lastError })}</Notice>;
   }
