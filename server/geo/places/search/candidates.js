@@ -27,8 +27,11 @@ export function openCandidates(db) {
   const load = db.prepare(
     'select places.*, words from names join places on places.id = place where names.id = ?',
   );
+  const hasNumber = db
+    .prepare('select 1 from names join houses using (place) where names.id = ? and low = ?')
+    .pluck();
 
-  /** Closes in on `near` until a page holds all that is there. `crowded` is the last that did not. */
+  /** Closes in on `near` until a page, `nearest`, holds all that is there. `crowded` is the last that did not. */
   function closeIn(match, near) {
     const circles = near
       ? cellsAround(near).map((cells) => `${match} AND cells:${anyOf(cells)}`)
@@ -36,10 +39,10 @@ export function openCandidates(db) {
     let [wider, crowded] = [[], null];
     for (const circle of [match, ...circles]) {
       const ids = page.all(circle);
-      if (ids.length < PAGE) return { ids: [...ids, ...wider.slice(0, PAGE / 2)], crowded };
+      if (ids.length < PAGE) return { nearest: ids, wider: wider.slice(0, PAGE / 2), crowded };
       [wider, crowded] = [ids, circle];
     }
-    return { ids: wider, crowded };
+    return { nearest: [], wider, crowded };
   }
 
   return function findCandidates(terms, { houseValue, near }) {
@@ -48,9 +51,10 @@ export function openCandidates(db) {
       : terms;
     if (needed.length === 0 || !needed.every(isKnown)) return [];
     const match = matchAll(needed);
-    const { ids, crowded } = closeIn(match, near);
-    if (crowded && houseValue >= 0) {
-      // Too many streets fit, so ask for those that have the number: nearby, or else anywhere.
+    const { nearest, wider, crowded } = closeIn(match, near);
+    const ids = [...nearest, ...wider];
+    if (crowded && houseValue >= 0 && !nearest.some((id) => hasNumber.get(id, houseValue))) {
+      // Too many streets fit and none of the nearest will do, so ask for those that have the number: nearby, or else anywhere.
       const withNumber = (circle) => page.all(`${circle} AND numbers:${houseValue}`);
       const nearby = withNumber(crowded);
       ids.push(...(nearby.length > 0 || crowded === match ? nearby : withNumber(match)));
