@@ -57,7 +57,9 @@ test('acceptance check 3: a form with 2 photos and 2 days appears in Inbox as ne
 
   await app.getByRole('tab', { name: 'Inbox, new: 1' }).waitFor();
   const row = button(app, /Teo Brandt/);
-  expect(await row.innerText()).toMatch(/12A Tansy Row, Alderwick\s+Photos: 2\s+Wed,? 10 Mar · Fri,? 12 Mar/);
+  expect(await row.innerText()).toMatch(
+    /12A Tansy Row, Alderwick\s+Photos: 2\s+Wed,? 10 Mar · Fri,? 12 Mar/,
+  );
   expect(await accessibilityFaults(app)).toEqual([]);
 
   await row.click();
