@@ -1,22 +1,11 @@
 // Runs a command with TEST_DATABASE_URL naming a throwaway PostgreSQL cluster.
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { chownSync, existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
-import { delimiter, join } from 'node:path';
-
-const DEBIAN_VERSIONS = '/usr/lib/postgresql';
-/** The exit status when PostgreSQL is not installed, so that a caller can tell that from a failure. */
-const NOT_INSTALLED = 69;
-
-function findPrograms() {
-  const versions = existsSync(DEBIAN_VERSIONS) ? readdirSync(DEBIAN_VERSIONS) : [];
-  return [
-    ...process.env.PATH.split(delimiter),
-    ...versions.sort((a, b) => b - a).map((version) => join(DEBIAN_VERSIONS, version, 'bin')),
-  ].find((folder) => ['initdb', 'postgres'].every((name) => existsSync(join(folder, name))));
-}
+import { join } from 'node:path';
+import { findPostgres } from './find-postgres.js';
 
 /** PostgreSQL refuses to run as root. */
 function clusterUser() {
@@ -62,8 +51,8 @@ function refuse(message, status) {
 
 const [command, ...args] = process.argv.slice(2);
 if (!command) refuse('Usage: node scripts/with-postgres.js COMMAND...', 64);
-const programs = findPrograms();
-if (!programs) refuse('PostgreSQL is not installed: initdb was not found.', NOT_INSTALLED);
+const programs = findPostgres();
+if (!programs) refuse('PostgreSQL is not installed: initdb was not found.', 69);
 
 const stop = new AbortController();
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stop.abort());
