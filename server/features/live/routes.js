@@ -9,20 +9,27 @@ async function detachResponse(request, reply) {
 const withOwnListener = (socket) =>
   socket.removeAllListeners('error').on('error', socket.terminate);
 
-export async function publicRoutes(app, { services: { live } }) {
-  const asSocket = { websocket: true, preHandler: detachResponse };
+export async function publicRoutes(app, { services: { live, trips } }) {
+  // Before the socket opens, since a page takes "open" to mean that it will miss nothing more.
+  async function findTrip(request) {
+    request.trip = await trips.holdByToken(request.params.token);
+  }
 
+  app.decorateRequest('trip', null);
   app.addHook('preClose', async () => live.dropAllSoon());
 
   // Browsers cannot send a bearer header with a socket, so its first message signs it in.
-  app.get('/ws', asSocket, (socket, request) =>
+  app.get('/ws', { websocket: true, preHandler: detachResponse }, (socket, request) =>
     live.acceptOwner(withOwnListener(socket), request.socket, clientOf(request)),
   );
 
   app.get(
     '/t/:token/ws',
-    { ...asSocket, schema: { params: z.object({ token: z.string() }) } },
-    (socket, request) =>
-      live.acceptViewer(withOwnListener(socket), request.socket, request.params.token),
+    {
+      websocket: true,
+      preHandler: [findTrip, detachResponse],
+      schema: { params: z.object({ token: z.string() }) },
+    },
+    (socket, request) => live.acceptViewer(withOwnListener(socket), request.socket, request.trip),
   );
 }

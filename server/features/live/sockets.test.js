@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as pause } from 'node:timers/promises';
 import fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { SECOND } from '#core/calendar-days.js';
@@ -125,6 +126,18 @@ describe('the owner socket', () => {
     ok(await sessions[1].post('/auth/sign-out', { everywhere: true }));
     expect([await second.closed, await third.closed]).toEqual([4401, 4401]);
   });
+});
+
+test('a viewer misses nothing from the moment its socket opens, however slow the database', async () => {
+  const van = await startDrive(server, { minutes: 2 });
+  const { trips } = server.app.context.services;
+  const { holdByToken } = trips;
+  const slowly = (token) => pause(SECOND).then(() => holdByToken(token));
+  vi.spyOn(trips, 'holdByToken').mockImplementationOnce(slowly);
+
+  const viewer = await openViewer(server, van.trip);
+  await van.step();
+  await expect.poll(() => viewer.all('reminder')).toHaveLength(1);
 });
 
 describe('limits', () => {

@@ -17,7 +17,7 @@ function show(connections, before, view) {
 }
 
 /** The tracking pages' sockets. They only ever get the public view of their trip. */
-export function createViewers({ clock, services }) {
+export function createViewers({ clock }) {
   const audiences = new Map();
 
   function gather(trip) {
@@ -44,12 +44,8 @@ export function createViewers({ clock, services }) {
     });
   }
 
-  return async function serveViewer(connection, token) {
+  return async function serveViewer(connection, trip) {
     connection.onMessage = (message) => message?.type === 'beat' && connection.send(BEAT);
-    const linked = await services.trips.findByToken(token);
-    const trip = linked?.endedAt === null ? await services.trips.hold(linked.id) : linked;
-    if (!connection.isOpen) return;
-
     const view = trip ? publicView(trip, clock.now()) : LINK_GONE;
     if (!view.endReason) join(connection, trip);
     show([connection], null, view);

@@ -97,8 +97,13 @@ export function createTripsService(context) {
     },
 
     // For whoever has the link.
-    findByToken,
     stateOf,
+
+    /** A link's trip, which is kept current from now on if it is under way. */
+    async holdByToken(token) {
+      const trip = await findByToken(token);
+      return trip?.endedAt === null ? live.get(trip.id) : trip;
+    },
 
     async viewByToken(token) {
       const trip = await findByToken(token);
