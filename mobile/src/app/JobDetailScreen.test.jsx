@@ -4,6 +4,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import { Linking } from 'react-native';
 import { formatDay } from '@core/format';
+import { useTripActivity } from '@/stores/trip';
 import { newOwner } from '../../test/owner';
 import { goOffline, goOnline, goTo, press, renderApp, type } from '../../test/render-app';
 import { dayAhead, storedJob, untilStored } from '../../test/requests';
@@ -37,6 +38,21 @@ test('the buttons follow the job from scheduled to completed', async () => {
   await screen.findByRole('button', { name: 'Undo' });
   expect(['Start', 'Cancel job', 'Reschedule'].some(hasButton)).toBe(false);
   expect(hasButton('Book again')).toBe(true);
+});
+
+test('only a job that is on the way with no trip says that sharing stopped', async () => {
+  const { owner, job } = await openJob();
+  await waitFor(() => expect(useTripActivity.getState().isCatchingUp).toBe(false));
+  expect(screen.queryByText('Sharing stopped')).toBeNull();
+
+  const { data: trip } = await owner.api.put(`/trips/${randomUUID()}`, { jobId: job.id });
+  await screen.findByRole('button', { name: 'Cancel trip' });
+  await owner.api.post(`/trips/${trip.id}/end`, { reason: 'stopped' });
+  await screen.findByText('Sharing stopped');
+
+  await press(/^Arrived$/);
+  await screen.findByRole('button', { name: 'Complete' });
+  expect(screen.queryByText('Sharing stopped')).toBeNull();
 });
 
 test('cancelling a trip, and arriving without one, each ask first', async () => {

@@ -33,7 +33,7 @@ export default function VisitGroup({ job, onReschedule }) {
       <View className="gap-0.5 p-4">
         <Text tone="muted">{format.day(job.scheduledDate, 'long')}</Text>
         <Text variant="title">{format.window(job.windowStart, job.windowEnd)}</Text>
-        <TripEta jobId={job.id} />
+        <TripEta job={job} />
       </View>
       {isWaiting && (
         <Row icon={CalendarClock} label={t('jobs:schedule.move')} onPress={onReschedule} />

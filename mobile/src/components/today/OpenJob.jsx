@@ -32,7 +32,7 @@ export default function OpenJob({ job, isNext, isStarting, lateMinutes, run }) {
     >
       <Details job={job} isNext={isRaised} run={run} />
       <View className="gap-3 px-4 pb-4">
-        {job.status === 'en_route' && <TripEta jobId={job.id} />}
+        {job.status === 'en_route' && <TripEta job={job} />}
         {lateMinutes > 0 && <LateWarning minutes={lateMinutes} onPress={() => run('late', job)} />}
         <JobActions
           job={job}
@@ -41,7 +41,7 @@ export default function OpenJob({ job, isNext, isStarting, lateMinutes, run }) {
           isStarting={isStarting}
           run={run}
         />
-        {job.status === 'en_route' && !isStarting && <ShareAgain job={job} run={run} />}
+        {job.status === 'en_route' && <ShareAgain job={job} run={run} />}
         {isRaised && <JobBrief job={job} onPress={() => run('open', job)} />}
       </View>
       {isRaised && <Shortcuts job={job} run={run} />}

@@ -4,9 +4,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Chip from '@/components/ui/Chip';
-import { useActiveTrip } from '@/hooks/useActiveTrip';
+import { useActiveTrip, useIsUnshared } from '@/hooks/useActiveTrip';
 import { useTripProgress } from '@/hooks/useTripProgress';
-import { useTripActivity } from '@/stores/trip';
 import { etaText } from './eta-text';
 import LinkChip from './LinkChip';
 
@@ -24,16 +23,13 @@ function EtaChip() {
   );
 }
 
-/** The live minutes for the row of a job that is on the way, or that it has no trip. */
-export default function TripEta({ jobId }) {
+/** A job's live minutes, or that its sharing was stopped. Nothing unless it is on the way. */
+export default function TripEta({ job }) {
   const { t } = useTranslation();
   const trip = useActiveTrip();
-  const isUnsure = useTripActivity((state) => state.isCatchingUp || state.startingJobId === jobId);
-  if (trip?.jobId !== jobId) {
-    return isUnsure ? null : (
-      <Chip tone="warning" icon={EyeOff} label={t('trip:sharing.stopped')} />
-    );
-  }
+  const isUnshared = useIsUnshared(job);
+  if (isUnshared) return <Chip tone="warning" icon={EyeOff} label={t('trip:sharing.stopped')} />;
+  if (trip?.jobId !== job.id) return null;
   return (
     <View className="flex-row flex-wrap gap-2">
       <EtaChip />
