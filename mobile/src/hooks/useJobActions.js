@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { isolate } from '@core/format';
 import { confirm } from '@/services/dialog';
 import { act, deleteJob } from '@/services/jobs/job-writes';
 import { useCustomerMessage } from './useCustomerMessage';
@@ -34,15 +33,6 @@ export function useJobActions(job) {
     if (await act(job, 'cancel')) offerMessage('cancelled', job);
   }
 
-  async function arriveWithoutTrip() {
-    const isConfirmed = await confirm({
-      title: t('today:here.title', { name: isolate(job.customer.name) }),
-      body: t('today:here.body'),
-      confirmLabel: t('status:action.arrive'),
-    });
-    if (isConfirmed) act(job, 'arrive');
-  }
-
   async function cancelTrip() {
     const isConfirmed = await confirm({
       title: t('trip:confirm.cancel'),
@@ -64,13 +54,5 @@ export function useJobActions(job) {
     if (isConfirmed && (await deleteJob(job))) navigation.goBack();
   }
 
-  return {
-    decline,
-    cancel,
-    arriveWithoutTrip,
-    cancelTrip,
-    remove,
-    erase,
-    isErasing,
-  };
+  return { decline, cancel, cancelTrip, remove, erase, isErasing };
 }

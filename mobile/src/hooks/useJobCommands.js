@@ -7,7 +7,7 @@ import { isolate } from '@core/format';
 import { ask, confirm } from '@/services/dialog';
 import { act, reorderDay } from '@/services/jobs/job-writes';
 import { call } from '@/services/outreach';
-import { arrive } from '@/services/trip/arrive';
+import { arrive, arriveWithoutTrip } from '@/services/trip/arrive';
 import { openRoute } from '@/services/trip/route';
 import { useActiveTrip } from './useActiveTrip';
 import { useCustomerMessage } from './useCustomerMessage';
@@ -91,16 +91,12 @@ export function useJobCommands({ date, jobs, stops }, onReschedule) {
     open: (job) => navigation.navigate('JobDetail', { jobId: job.id }),
     call: (job) => call(job.customer.phone),
     arrive,
+    arriveWithoutTrip,
     complete: (job) => act(job, 'complete'),
     reorder: (ids) => reorderDay(date, ids),
     moveUp: (job) => move(job, -1),
     moveDown: (job) => move(job, 1),
-    // None of these three can be taken back, and a gloved thumb slips.
-    arriveWithoutTrip: actIfSure('arrive', (name) => ({
-      title: t('today:here.title', { name }),
-      body: t('today:here.body'),
-      confirmLabel: t('status:action.arrive'),
-    })),
+    // Neither of these can be taken back, and a gloved thumb slips.
     cancelTrip: actIfSure('cancelTrip', (name) => ({
       title: t('today:cancelTrip', { name }),
       confirmLabel: t('trip:cancel'),

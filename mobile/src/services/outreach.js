@@ -7,8 +7,6 @@ import { toast } from './toast';
 
 // Senders resolve to 'opened', 'copied', 'dismissed' or 'failed', and explain the bad ones themselves.
 
-export { isLoopbackLink };
-
 export const copy = (text) => Clipboard.setStringAsync(text).catch(() => false);
 
 export async function copyLink(url) {

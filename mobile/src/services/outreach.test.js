@@ -1,6 +1,6 @@
 import * as Clipboard from 'expo-clipboard';
 import { Linking, Platform, Share } from 'react-native';
-import { isLoopbackLink, sendToCustomer } from './outreach';
+import { sendToCustomer } from './outreach';
 import { toast } from './toast';
 
 const phone = '+12025550143';
@@ -31,14 +31,4 @@ test.each(['share', 'sms', 'whatsapp'])('a loopback link is never sent by %s', a
   expect(info).toHaveBeenCalledWith('Link copied', expect.stringContaining('PUBLIC_URL'));
   expect(Linking.openURL).not.toHaveBeenCalled();
   expect(Share.share).not.toHaveBeenCalled();
-});
-
-test.each([
-  ['http://localhost:3000/f/a', true],
-  ['http://[::1]:3000/f/a', true],
-  ['https://app.localhost/f/a', true],
-  ['http://192.168.1.20:3000/f/a', false],
-  ['https://localhost.example.com/f/a', false],
-])('%s is loopback: %s', (link, expected) => {
-  expect(isLoopbackLink(link)).toBe(expected);
 });

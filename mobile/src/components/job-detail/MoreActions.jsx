@@ -10,12 +10,13 @@ import { actionsFor, isOpen } from '@core/job-status';
 import Group from '@/components/ui/Group';
 import Row from '@/components/ui/Row';
 import { useJobActions } from '@/hooks/useJobActions';
+import { arriveWithoutTrip } from '@/services/trip/arrive';
 
 /** What the transition table allows besides the pinned buttons, then the ways to remove a job. */
 export default function MoreActions({ job }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { arriveWithoutTrip, cancelTrip, cancel, remove, erase, isErasing } = useJobActions(job);
+  const { cancelTrip, cancel, remove, erase, isErasing } = useJobActions(job);
   const others = actionsFor(job.status).slice(1);
 
   return (
@@ -28,7 +29,7 @@ export default function MoreActions({ job }) {
         />
       )}
       {others.includes('arrive') && (
-        <Row icon={Flag} label={t('today:here.action')} onPress={arriveWithoutTrip} />
+        <Row icon={Flag} label={t('today:here.action')} onPress={() => arriveWithoutTrip(job)} />
       )}
       {others.includes('cancelTrip') && (
         <Row icon={Undo2} label={t('trip:cancel')} onPress={cancelTrip} />

@@ -3,13 +3,14 @@ import Share from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
+import { isLoopbackLink } from '@core/loopback';
 import Button from '@/components/ui/Button';
 import Card from '@/components/ui/Card';
 import Notice from '@/components/ui/Notice';
 import Text from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
 import { useQrCode } from '@/hooks/useQrCode';
-import { copyLink, isLoopbackLink, shareFormLink } from '@/services/outreach';
+import { copyLink, shareFormLink } from '@/services/outreach';
 import { saveFile } from '@/services/save-file';
 
 export default function FormLinkCard({ business }) {

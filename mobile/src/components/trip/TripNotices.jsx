@@ -1,9 +1,9 @@
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
 import { MINUTE } from '@core/calendar-days';
+import { isLoopbackLink } from '@core/loopback';
 import Notice from '@/components/ui/Notice';
 import { useTripTrouble } from '@/hooks/useTripTrouble';
-import { isLoopbackLink } from '@/services/outreach';
 import { openLocationSettings } from '@/services/tracking/access';
 import { LIMIT_WARNINGS } from '@/services/trip/permission';
 import { useTrip } from '@/stores/trip';

@@ -18,17 +18,26 @@ function isFarFrom(job) {
   return phase === 'counting' && metresBetween(readings.position, job) > FAR_METRES;
 }
 
-const confirmArrival = (job) =>
+const confirmArrival = (job, details) =>
   confirm({
-    icon: MapPinCheck,
     title: i18n.t('today:here.title', { name: isolate(job.customer.name) }),
-    body: i18n.t('trip:confirm.far'),
     confirmLabel: i18n.t('status:action.arrive'),
+    ...details,
+  });
+
+const confirmFromAfar = (job) =>
+  confirmArrival(job, {
+    icon: MapPinCheck,
+    body: i18n.t('trip:confirm.far'),
     cancelLabel: i18n.t('trip:confirm.keep'),
   });
 
 /** Arrived cannot be taken back, so it asks first while the van is still far off. True once stored. */
 export async function arrive(job) {
-  if (isFarFrom(job) && !(await confirmArrival(job))) return false;
+  if (isFarFrom(job) && !(await confirmFromAfar(job))) return false;
   return act(job, 'arrive');
+}
+
+export async function arriveWithoutTrip(job) {
+  if (await confirmArrival(job, { body: i18n.t('today:here.body') })) await act(job, 'arrive');
 }

@@ -1,10 +1,10 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
+import { isPlaced } from '@core/day-plan/day';
 import { ask } from '../dialog';
 import { i18n } from '../i18n';
 import { findJob } from '../jobs/sync';
 import { navigationRef } from '../navigation';
 
-export const isPlaced = (job) => job.lat !== null;
 export const isPinExact = (job) => isPlaced(job) && !job.approximate;
 
 /** Opens Move Pin, and resolves to the job as it stands once that screen has closed. */

@@ -1,7 +1,8 @@
 import { Linking } from 'react-native';
+import { isPlaced } from '@core/day-plan/day';
 import { i18n } from '../i18n';
 import { toast } from '../toast';
-import { askAboutPin, isPinExact, isPlaced } from './pin';
+import { askAboutPin, isPinExact } from './pin';
 
 const coordinatesOf = ({ lat, lng }) => `${lat},${lng}`;
 

@@ -1,3 +1,4 @@
+import { isPlaced } from '@core/day-plan/day';
 import { restoreTrip, useTrip, useTripActivity } from '@/stores/trip';
 import { i18n } from '../i18n';
 import { editJob } from '../jobs/job-writes';
@@ -9,7 +10,7 @@ import { errorCode, errorMessage, isUnreachable } from '../request-errors';
 import { toast } from '../toast';
 import { startTracking } from '../tracking/tracker';
 import { obtainAccess } from './permission';
-import { askAboutPin, isPinExact, isPlaced } from './pin';
+import { askAboutPin, isPinExact } from './pin';
 import {
   confirmEndingOther,
   confirmMovingToToday,
