@@ -44,20 +44,20 @@ async function startCluster(programs) {
   return `postgres://postgres@127.0.0.1:${port}/postgres`;
 }
 
-function refuse(message, status) {
+function refuse(message) {
   console.error(message);
-  process.exit(status);
+  process.exit(1);
 }
 
 const [command, ...args] = process.argv.slice(2);
-if (!command) refuse('Usage: node scripts/with-postgres.js COMMAND...', 64);
+if (!command) refuse('Usage: node scripts/with-postgres.js COMMAND...');
 const programs = findPostgres();
-if (!programs) refuse('PostgreSQL is not installed: initdb was not found.', 69);
+if (!programs) refuse('PostgreSQL is not installed: initdb was not found.');
 
 const stop = new AbortController();
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stop.abort());
 
 const env = { ...process.env, TEST_DATABASE_URL: await startCluster(programs) };
 const child = spawn(command, args, { stdio: 'inherit', env, signal: stop.signal });
-const [status] = await once(child, 'exit').catch(({ message }) => refuse(message, 1));
+const [status] = await once(child, 'exit').catch(({ message }) => refuse(message));
 process.exit(status ?? 1);

@@ -34,7 +34,7 @@ export function createCustomersService({ db, clock, adapters, log, services }) {
     await scrubDeleted(db);
   }
 
-  async function tellOwnerOfErasure(business, phone) {
+  async function takeErasureRequest(business, phone) {
     const customer = await store.findCustomerByPhone(db, business.id, spellingsOf(phone));
     // Of someone who only ever wrote by WhatsApp there is just the number, and nothing to decide.
     if (!customer) return services.whatsapp.forget(db, business.id, phone);
@@ -54,7 +54,7 @@ export function createCustomersService({ db, clock, adapters, log, services }) {
   /** Anyone can type a number, so the owner decides; and the asker never learns whether it is known. */
   async function askForErasure(business, phone, client) {
     await services.limits.spend(db, ERASURE_REQUESTS, client);
-    await tellOwnerOfErasure(business, phone);
+    await takeErasureRequest(business, phone);
   }
 
   async function dismissErasure(business, id) {
