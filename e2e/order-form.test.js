@@ -39,6 +39,26 @@ test('acceptance check 2: an address that was typed but not picked gets an inlin
   expect(await accessibilityFaults(page)).toEqual([]);
 });
 
+test('a phone with digits missing is pointed out at once, and nothing is uploaded for it', async () => {
+  const { page, inbox, errorAt } = await openForm();
+  const uploads = [];
+  page.on('request', (request) => request.resourceType() === 'xhr' && uploads.push(request));
+  await fillForm(page, { days });
+  await page.locator('#phone').fill('020 7946 01');
+  await page.locator('#request').focus();
+  await expect.poll(() => errorAt('phone')).not.toBe('');
+
+  await page.locator('#send').click();
+  await expect.poll(() => errorAt('form')).not.toBe('');
+  expect(await errorAt('phone')).not.toBe('');
+  expect(uploads).toEqual([]);
+
+  await page.locator('#phone').fill('020 7946 0123');
+  await sendForm(page);
+  expect(await inbox()).toMatchObject([{ customer: { phone: '+442079460123' } }]);
+  expect(uploads).toHaveLength(1);
+});
+
 test('it can be filled in by keyboard alone', async () => {
   const { page, inbox } = await openForm();
   const { keyboard } = page;

@@ -110,6 +110,7 @@ export function publicCases({ business, feedToken, van }, { now, regionId }) {
     'GET /logos/:id': { params: { id: business.logoUrl.split('/').at(-1) } },
     'GET /calendar/:token/jobs.ics': { params: { token: feedToken } },
     'GET /f/:slug': { ...form, query: { phone: '+12025550143', via: 'whatsapp' } },
+    'POST /f/:slug/phone': { ...form, body: { phone: '+12025550143' } },
     'POST /f/:slug': {
       ...form,
       file: 'photos',

@@ -1,9 +1,11 @@
 import * as z from 'zod';
 import { MAX_PHOTOS } from '#core/job-limits.js';
 import { formSlug } from '#core/schemas/business.js';
+import { phoneIn, typedPhone } from '#core/schemas/fields.js';
 import { fieldErrors } from '#core/validation.js';
-import { HttpError, orNotFound } from '../../errors.js';
+import { HttpError, orNotFound, parseOrRefuse } from '../../errors.js';
 import { clientOf } from '../../http/client.js';
+import { NO_CONTENT } from '../../http/responses.js';
 import { readerOf } from '../shared/render.js';
 import { blankAnswers, readAnswers } from './answers.js';
 import { sendForm } from './view.js';
@@ -45,6 +47,23 @@ export async function publicRoutes(app, context) {
       return business
         ? sendForm(context, reply, business, { answers: blankAnswers(request.query) })
         : sendGone(reply);
+    },
+  );
+
+  app.post(
+    '/f/:slug/phone',
+    {
+      schema: {
+        summary: "Check that a phone can be read in the business's country",
+        params,
+        body: z.object({ phone: typedPhone }),
+        response: NO_CONTENT,
+      },
+    },
+    async (request, reply) => {
+      request.business = orNotFound(await services.business.bySlug(request.params.slug));
+      parseOrRefuse(z.object({ phone: phoneIn(request.business.country) }), request.body);
+      return reply.code(204).send();
     },
   );
 

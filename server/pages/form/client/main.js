@@ -4,6 +4,7 @@ import { fill, pageData } from '../../shared/client/page-data.js';
 import { enhanceAddress } from './address.js';
 import { createDraft } from './draft.js';
 import { findErrors, setError, showErrors } from './errors.js';
+import { enhancePhone } from './phone.js';
 import { enhancePhotos } from './photos.js';
 import { showRecap } from './recap.js';
 import { send } from './send.js';
@@ -23,6 +24,7 @@ function enhance(form, page) {
   const label = button.textContent;
   const draft = createDraft(form, page.slug);
   const address = enhanceAddress(form, page);
+  const phone = enhancePhone(form, page);
   const photos = enhancePhotos(form, page, (chosen) => {
     draft.savePhotos(chosen);
     noteChange();
@@ -60,7 +62,7 @@ function enhance(form, page) {
   async function submit() {
     const chosen = await photos.ready();
     const body = new FormData(form);
-    const errors = findErrors(body, texts);
+    const errors = { ...phone.errors(), ...findErrors(body, texts) };
     if (Object.keys(errors).length) {
       showErrors(form, { ...errors, form: texts.invalid });
       return errors.placeId && address.search();
