@@ -83,6 +83,20 @@ test('part of a phone number fills in a repeat customer', async () => {
   });
 });
 
+test('a cancelled job can be corrected, but is offered no other day', async () => {
+  const owner = await newOwner();
+  const job = await owner.addJob();
+  await owner.api.post(`/jobs/${job.id}/actions`, { action: 'cancel' });
+  await renderApp(owner, 'JobEditor', { jobId: job.id });
+  await type('Request', 'Rang to say that it is fixed');
+  expect(screen.queryByText('When')).toBeNull();
+  await press('Save');
+  await untilStored(owner, job.id, {
+    request: 'Rang to say that it is fixed',
+    scheduledDate: job.scheduledDate,
+  });
+});
+
 test('Book again makes a new job for the same customer and address', async () => {
   const owner = await newOwner();
   const first = await owner.addJob();

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { get, useForm } from 'react-hook-form';
-import { isOpen } from '@core/job-status';
 import { isRescheduled, scheduleIssues } from '@core/job-writes';
 import { formatPhone } from '@core/phone';
 import { jobForm } from '@core/schemas/job';
@@ -56,7 +55,7 @@ export function useJobForm({ start, editedJob, refused }) {
     if (!(await storing)) return;
     leave(showJob);
     if (refused) discardRefused(refused.id);
-    if (editedJob && isOpen(editedJob.status) && isRescheduled(editedJob, values)) {
+    if (editedJob && isRescheduled(editedJob, values)) {
       offerMessage(editedJob.scheduledDate ? 'moved' : 'scheduled', { ...editedJob, ...values });
     }
   }

@@ -17,6 +17,8 @@ export default function JobForm({ start, editedJob, refused }) {
   const { t } = useTranslation();
   const { form, jobId, wasBooked, submit } = useJobForm({ start, editedJob, refused });
   const content = useRef(null);
+  // Once the visit has begun or is off, another day means Cancel trip or Book again.
+  const isMovable = !editedJob || ['new', 'scheduled'].includes(editedJob.status);
 
   // The form focuses a text field that is at fault, but cannot focus a day or a time.
   function reveal(errors) {
@@ -52,11 +54,13 @@ export default function JobForm({ start, editedJob, refused }) {
             label={t('jobs:editor.request')}
             counter={JOB_LIMITS.request}
           />
-          <WhenFields
-            form={form}
-            job={editedJob ?? { id: jobId, preferredDays: [] }}
-            mayWait={!wasBooked}
-          />
+          {isMovable && (
+            <WhenFields
+              form={form}
+              job={editedJob ?? { id: jobId, preferredDays: [] }}
+              mayWait={!wasBooked}
+            />
+          )}
         </View>
       </ScrollingContent>
     </Screen>
