@@ -40,7 +40,7 @@ test('the buttons follow the job from scheduled to completed', async () => {
   expect(hasButton('Book again')).toBe(true);
 });
 
-test('only a job that is on the way with no trip says that sharing stopped', async () => {
+test('only a job that is on the way with no trip says that sharing stopped, and has no link', async () => {
   const { owner, job } = await openJob();
   await waitFor(() => expect(useTripActivity.getState().isCatchingUp).toBe(false));
   expect(screen.queryByText('Sharing stopped')).toBeNull();
@@ -49,6 +49,7 @@ test('only a job that is on the way with no trip says that sharing stopped', asy
   await screen.findByRole('button', { name: 'Cancel trip' });
   await owner.api.post(`/trips/${trip.id}/end`, { reason: 'stopped' });
   await screen.findByText('Sharing stopped');
+  expect(hasButton('Copy tracking link')).toBe(false);
 
   await press(/^Arrived$/);
   await screen.findByRole('button', { name: 'Complete' });

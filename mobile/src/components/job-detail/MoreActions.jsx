@@ -6,7 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
-import { actionsFor, isOpen } from '@core/job-status';
+import { actionsFor, BOOKED_STATUSES } from '@core/job-status';
 import Group from '@/components/ui/Group';
 import Row from '@/components/ui/Row';
 import { useJobActions } from '@/hooks/useJobActions';
@@ -21,7 +21,7 @@ export default function MoreActions({ job }) {
 
   return (
     <Group>
-      {isOpen(job.status) && (
+      {BOOKED_STATUSES.includes(job.status) && (
         <Row
           icon={CalendarPlus}
           label={t('jobs:detail.bookAgain')}

@@ -14,7 +14,6 @@ import { useActiveTrip } from '@/hooks/useActiveTrip';
 import { useCustomerMessage } from '@/hooks/useCustomerMessage';
 import { useFormat } from '@/hooks/useFormat';
 import { useStartTrip } from '@/hooks/useStartTrip';
-import { useTrackingLink } from '@/hooks/useTrackingLink';
 import { copyLink } from '@/services/outreach';
 
 /** When a booked job is, and its trip. */
@@ -24,8 +23,8 @@ export default function VisitGroup({ job, onReschedule }) {
   const format = useFormat();
   const { offerMessage } = useCustomerMessage();
   const { start, startingJobId } = useStartTrip();
-  const isLive = useActiveTrip()?.jobId === job.id;
-  const link = useTrackingLink(job);
+  const trip = useActiveTrip();
+  const isLive = trip?.jobId === job.id;
   const isWaiting = job.status === 'scheduled';
 
   return (
@@ -56,9 +55,9 @@ export default function VisitGroup({ job, onReschedule }) {
           onPress={() => start(job)}
         />
       )}
-      {link ? (
-        <Row icon={Link} label={t('jobs:detail.copyLink')} onPress={() => copyLink(link)} />
-      ) : null}
+      {isLive && (
+        <Row icon={Link} label={t('jobs:detail.copyLink')} onPress={() => copyLink(trip.url)} />
+      )}
     </Group>
   );
 }
