@@ -32,6 +32,10 @@ const windowFrom = (start, length) => ({
 /** The window moved to a new start, as long as it was, and never past midnight. */
 export const startWindowAt = (window, time) => windowFrom(toMinutes(time), lengthOf(window));
 
+/** The same, from the quarter of an hour that is under way. */
+export const startWindowNow = (window, nowMinute) =>
+  windowFrom(Math.floor(nowMinute / 15) * 15, lengthOf(window));
+
 /** The other unfinished jobs that share time with `job`'s window. Touching ends do not count. */
 export const overlappingJobs = (dayJobs, job) =>
   hasWindow(job)
@@ -72,9 +76,11 @@ export function freeWindows({ job, day, dayJobs, clock }) {
   return usual.length > 0 ? usual : fitting(SHORT_LENGTH);
 }
 
-export const isPast = ({ scheduledDate, windowEnd }, { today, nowMinute }) =>
-  scheduledDate < today ||
-  (scheduledDate === today && Boolean(windowEnd) && toMinutes(windowEnd) <= nowMinute);
+/** An end before its start is another fault, and has its own message. */
+export function isPast({ scheduledDate, windowStart, windowEnd }, { today, nowMinute }) {
+  if (scheduledDate !== today) return scheduledDate < today;
+  return Boolean(windowEnd) && windowEnd > (windowStart ?? '') && toMinutes(windowEnd) <= nowMinute;
+}
 
 export const upcomingPreferredDays = (job, today) =>
   job.preferredDays.filter((day) => day >= today).sort();

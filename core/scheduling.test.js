@@ -8,6 +8,7 @@ import {
   isPast,
   overlappingJobs,
   startWindowAt,
+  startWindowNow,
 } from './scheduling.js';
 
 const TODAY = '2027-03-09';
@@ -113,6 +114,9 @@ test('a window is past once it has closed', () => {
   const noon = { today: TODAY, nowMinute: 720 };
   expect(isPast({ scheduledDate: TODAY, windowEnd: '12:00' }, noon)).toBe(true);
   expect(isPast({ scheduledDate: TODAY, windowEnd: '12:01' }, noon)).toBe(false);
+  expect(isPast({ scheduledDate: TODAY, windowStart: '13:00', windowEnd: '08:30' }, noon)).toBe(
+    false,
+  );
   expect(isPast({ scheduledDate: '2027-03-08', windowEnd: null }, noon)).toBe(true);
 });
 
@@ -128,4 +132,13 @@ test('the suggested day skips an evening and a full day', () => {
   const loads = [{ date: TOMORROW, count: 5, minutes: 600 }];
   expect(firstDayWithRoom(days, loads, MORNING)).toBe(TODAY);
   expect(firstDayWithRoom(days, loads, { today: TODAY, nowMinute: 17 * 60 })).toBe('2027-03-11');
+});
+
+test('a window that starts now keeps its length, and stays inside the day', () => {
+  const window = { windowStart: '09:00', windowEnd: '10:30' };
+  expect(startWindowNow(window, 15 * 60 + 29)).toEqual({
+    windowStart: '15:15',
+    windowEnd: '16:45',
+  });
+  expect(startWindowNow(window, 24 * 60 - 1)).toEqual({ windowStart: '23:45', windowEnd: '23:59' });
 });

@@ -27,10 +27,15 @@ export default function ScheduleSheet({ job, day, onClose }) {
   ];
   const showTimeFields = () => content.current.scrollToEnd();
 
-  // A warning makes the footer taller, and must not cover the times that caused it.
+  // A warning makes the footer taller, and an error the list. Neither may hide the times at fault.
   function keepFieldsInView() {
     if (hasUsedFields.current) showTimeFields();
     hasUsedFields.current = false;
+  }
+
+  function showFault() {
+    hasUsedFields.current = true;
+    showTimeFields();
   }
 
   function pickCustom(changes) {
@@ -54,12 +59,12 @@ export default function ScheduleSheet({ job, day, onClose }) {
             size="large"
             label={t('jobs:schedule.confirm')}
             busy={isWaiting}
-            onPress={() => confirm({ onValid: onClose, onInvalid: showTimeFields })}
+            onPress={() => confirm({ onValid: onClose, onInvalid: showFault })}
           />
         </>
       }
     >
-      <ScrollView ref={content} onLayout={keepFieldsInView}>
+      <ScrollView ref={content} onLayout={keepFieldsInView} onContentSizeChange={keepFieldsInView}>
         <View className="gap-4 px-4 pb-8 pt-2">
           <DayStrip job={job} value={slot.scheduledDate} onChange={pickDay} />
           {hasDay && <WindowChoices job={job} slot={slot} onChange={pick} />}

@@ -24,7 +24,9 @@ export default function WindowChoices({ job, slot, onChange }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { windows, dayJobs, isLoading } = useFreeWindows(job, slot.scheduledDate);
-  const others = dayJobs.filter(({ id }) => id !== job.id);
+  const others = dayJobs
+    .filter(({ id }) => id !== job.id)
+    .sort((a, b) => a.windowStart.localeCompare(b.windowStart));
 
   return (
     <View className="gap-2">

@@ -1,4 +1,6 @@
+import { dayIn, minuteOfDay } from '@core/calendar-days';
 import { isPlaced } from '@core/day-plan/day';
+import { startWindowNow } from '@core/scheduling';
 import { restoreTrip, useTrip, useTripActivity } from '@/stores/trip';
 import { i18n } from '../i18n';
 import { editJob } from '../jobs/job-writes';
@@ -34,11 +36,12 @@ async function settlePin(job) {
 }
 
 /** Another day's job would be driven to without ever showing on Today. False if the owner backs out. */
-async function settleDay(job, { today, format }) {
+async function settleDay(job, { timeZone, format }) {
+  const today = dayIn(Date.now(), timeZone);
   if (job.status !== 'scheduled' || job.scheduledDate === today) return true;
   const isWanted = await confirmMovingToToday(format.day(job.scheduledDate, 'long'));
-  const { windowStart, windowEnd } = job;
-  return isWanted && editJob(job, { scheduledDate: today, windowStart, windowEnd });
+  const window = startWindowNow(job, minuteOfDay(Date.now(), timeZone));
+  return isWanted && editJob(job, { scheduledDate: today, ...window });
 }
 
 /** The new trip, or null once the owner has been told why there is none. */
