@@ -102,6 +102,7 @@ describe('Settings', () => {
     await press('Settings', 'tab');
     if (signal !== 'online') goOffline();
     await press(/^Sign out/);
+    await screen.findByText(/link stops working/);
     await press(choice);
     await screen.findByText('Start free, no card');
     await waitFor(async () => expect(await readToken()).toBeNull());
