@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { DEFAULT_COLORS, brandPalette } from '@core/colors';
 import { hexColor } from '@core/schemas/fields';
 import { DEFAULT_REMINDER_MINUTES, REMINDER_CHOICES } from '@core/trip/reminder';
-import Avatar from '@/components/ui/Avatar';
 import Chip from '@/components/ui/Chip';
 import Text from '@/components/ui/Text';
 import { colors } from '@/styles/theme';
+import PreviewLogo from './PreviewLogo';
 import PreviewMap from './PreviewMap';
 
 const SAMPLE_MINUTES = 8;
@@ -58,7 +58,7 @@ export default function TrackingPreview({ control }) {
         className="flex-row items-center gap-3 px-4 py-2.5"
         style={{ backgroundColor: palette.primary }}
       >
-        <Avatar name={name} uri={logo} size={40} />
+        <PreviewLogo name={name} uri={logo} palette={palette} />
         <Text
           variant="row"
           weight="bold"

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Image, View } from 'react-native';
+import { View } from 'react-native';
 import Text from './Text';
 
 const initialsOf = (name, language) =>
@@ -8,28 +8,17 @@ const initialsOf = (name, language) =>
     .map(([letter]) => letter.toLocaleUpperCase(language))
     .join('');
 
-/** A logo, or the initials of the name. It is decoration: the name is always written beside it. */
-export default function Avatar({ name = '', uri, size = 48 }) {
+/** The initials of a name. It is decoration: the name is always written beside it. */
+export default function Avatar({ name }) {
   const { language } = useTranslation().i18n;
-  const box = { width: size, height: size };
   return (
     <View
       aria-hidden
-      className={`items-center justify-center overflow-hidden border border-line ${uri ? 'rounded-xl bg-white' : 'rounded-full bg-soft'}`}
-      style={box}
+      className="h-12 w-12 items-center justify-center rounded-full border border-line bg-soft"
     >
-      {uri ? (
-        <Image source={{ uri }} resizeMode="contain" style={box} />
-      ) : (
-        <Text
-          weight="semibold"
-          tone="muted"
-          allowFontScaling={false}
-          style={{ fontSize: size * 0.36, lineHeight: size * 0.5 }}
-        >
-          {initialsOf(name, language)}
-        </Text>
-      )}
+      <Text variant="row" weight="semibold" tone="muted" allowFontScaling={false}>
+        {initialsOf(name, language)}
+      </Text>
     </View>
   );
 }
