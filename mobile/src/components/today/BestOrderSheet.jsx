@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { isolate } from '@core/format';
 import Button from '@/components/ui/Button';
 import Notice from '@/components/ui/Notice';
 import Sheet from '@/components/ui/Sheet';
@@ -51,7 +52,7 @@ export default function BestOrderSheet({ date, proposal, onClose }) {
               {job.customer.name}
             </Text>
             <Text variant="detail" numberOfLines={2}>
-              {format.window(job.windowStart, job.windowEnd)} · {shortAddress(job)}
+              {format.window(job.windowStart, job.windowEnd)} · {isolate(shortAddress(job))}
             </Text>
           </View>
         </View>

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { isolate } from '@core/format';
 import StatusChip from '@/components/job/StatusChip';
 import Text from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
@@ -18,7 +19,7 @@ export default function FinishedJob({ job, run }) {
           {job.customer.name}
         </Text>
         <Text variant="detail" numberOfLines={1}>
-          {format.window(job.windowStart, job.windowEnd)} · {shortAddress(job)}
+          {format.window(job.windowStart, job.windowEnd)} · {isolate(shortAddress(job))}
         </Text>
       </View>
       <View className="max-w-full">
