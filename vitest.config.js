@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 const patient = {
@@ -10,6 +11,8 @@ const project = (name, include, options) => ({ test: { name, include, ...patient
 
 export default defineConfig({
   test: {
+    // Tests mostly wait, so two cores get two workers rather than the default one.
+    maxWorkers: Math.max(2, availableParallelism() - 1),
     projects: [
       project('core', ['core/**/*.test.js']),
       project('server', ['{server,test,bench,scripts}/**/*.test.js']),

@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const ESM_PACKAGES = [
   'react-native',
   '@react-native',
@@ -60,4 +62,6 @@ module.exports = {
   globalSetup: '<rootDir>/test/start-server.js',
   globalTeardown: '<rootDir>/test/stop-server.js',
   testTimeout: 120_000,
+  // Tests mostly wait, so two cores get two workers rather than the default one.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
 };
